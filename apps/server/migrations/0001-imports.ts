@@ -1,0 +1,13 @@
+import {createTable, primaryKey, required, type Schema} from './columns';
+
+export const up = async (db: Schema): Promise<void> => {
+    await createTable(db, 'imports', {
+        id: primaryKey('integer'),
+        importedAt: required('text'),
+        source: required('text'),
+    });
+    await createTable(db, 'dataVersions', {
+        scope: primaryKey('text'),
+        version: required('text'),
+    });
+};

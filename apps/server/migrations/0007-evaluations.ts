@@ -1,0 +1,3 @@
+import type {Schema} from './columns';
+
+export const up = async (_db: Schema): Promise<void> => {};

@@ -1,0 +1,41 @@
+import {mkdirSync} from 'node:fs';
+import {dirname} from 'node:path';
+import Sqlite from 'better-sqlite3';
+import {Kysely, PostgresDialect, SqliteDialect} from 'kysely';
+import pg from 'pg';
+import type {Database, Tables} from './database';
+
+export type DatabaseLocation =
+    {kind: 'sqlite'; file: string} | {kind: 'postgres'; url: string} | {kind: 'memory'};
+
+const openSqlite = (file: string): Sqlite.Database => {
+    const sqlite = new Sqlite(file);
+    sqlite.pragma('journal_mode = WAL');
+    sqlite.pragma('synchronous = FULL');
+    sqlite.pragma('foreign_keys = ON');
+    return sqlite;
+};
+
+const openPool = (connectionString: string): pg.Pool => {
+    const types = new pg.TypeOverrides();
+    // Counts and sums arrive as text otherwise; SQLite gives numbers.
+    types.setTypeParser(pg.types.builtins.INT8, Number);
+    types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+    const pool = new pg.Pool({connectionString, types, connectionTimeoutMillis: 10_000});
+    // A restart drops every connection. Queries report it and the pool reconnects, but an
+    // unheard error event would end the process.
+    pool.on('error', () => {});
+    pool.on('connect', client => client.on('error', () => {}));
+    return pool;
+};
+
+export const connect = (location: DatabaseLocation): Database => {
+    if (location.kind === 'postgres') {
+        return new Kysely<Tables>({dialect: new PostgresDialect({pool: openPool(location.url)})});
+    }
+    if (location.kind === 'sqlite') {
+        mkdirSync(dirname(location.file), {recursive: true});
+    }
+    const database = openSqlite(location.kind === 'sqlite' ? location.file : ':memory:');
+    return new Kysely<Tables>({dialect: new SqliteDialect({database})});
+};

@@ -1,0 +1,24 @@
+import {randomUUID} from 'node:crypto';
+import type {ProvinceCode} from '@college-advisor/contract/provinces';
+import type {Database} from './database';
+
+/** A province's figures (lines, score tables, batch lines), or everything nationwide. */
+export type DataScope = ProvinceCode | 'catalogue';
+export type DataVersions = Partial<Record<DataScope, string>>;
+
+export const readDataVersions = async (db: Database): Promise<DataVersions> => {
+    const rows = await db.selectFrom('dataVersions').selectAll().execute();
+    return Object.fromEntries(rows.map(({scope, version}) => [scope, version]));
+};
+
+/** Call inside the transaction that changes the data; every server then drops its copies. */
+export const markChanged = async (db: Database, scopes: Iterable<DataScope>): Promise<void> => {
+    const version = randomUUID();
+    for (const scope of scopes) {
+        await db
+            .insertInto('dataVersions')
+            .values({scope, version})
+            .onConflict(conflict => conflict.column('scope').doUpdateSet({version}))
+            .execute();
+    }
+};

@@ -1,0 +1,1 @@
+export type ArticleTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type AssessmentTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type FavoriteTables = Record<never, never>;

@@ -1,0 +1,52 @@
+import type {Track} from '@college-advisor/contract/enums';
+import type {ProvinceCode} from '@college-advisor/contract/provinces';
+import type {Imported} from './imports';
+
+interface ProvincialRow extends Imported {
+    province: ProvinceCode;
+    year: number;
+    track: Track;
+}
+
+/** A line as published. What its batch, type and program name mean is decided when predicting. */
+export interface AdmissionLineTable extends ProvincialRow {
+    batchName: string;
+    institutionId: string;
+    groupCode: string | null;
+    /** Null on an institution's or a group's line. */
+    programName: string | null;
+    admissionType: string | null;
+    electives: string | null;
+    planCount: number | null;
+    /** Yuan a year. */
+    tuition: number | null;
+    notes: string | null;
+    minScore: number | null;
+    avgScore: number | null;
+    minRank: number | null;
+}
+
+export interface ScoreRankTable extends ProvincialRow {
+    score: number;
+    cumulativeRank: number;
+}
+
+export interface BatchLineTable extends ProvincialRow {
+    batchName: string;
+    score: number;
+}
+
+/** Which programs an institution has admitted to in any province, kept up by the importer. */
+export interface OfferingTable {
+    institutionId: string;
+    /** Without bracketed suffixes. */
+    programName: string;
+    lastYear: number;
+}
+
+export interface FigureTables {
+    admissionLines: AdmissionLineTable;
+    scoreRanks: ScoreRankTable;
+    batchLines: BatchLineTable;
+    offerings: OfferingTable;
+}

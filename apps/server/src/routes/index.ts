@@ -1,0 +1,26 @@
+import {accountRoutes} from './account';
+import type {Routes} from './api';
+import {predictionRoutes} from './prediction';
+import {figureRoutes} from './figures';
+import {evaluationRoutes} from './evaluations';
+import {institutionRoutes} from './institutions';
+import {programRoutes} from './programs';
+import {favoriteRoutes} from './favorites';
+import {rankingRoutes} from './rankings';
+import {disciplineRoutes} from './disciplines';
+import {assessmentRoutes} from './assessments';
+import {articleRoutes} from './articles';
+
+export const ALL_ROUTES: Routes[] = [
+    accountRoutes,
+    predictionRoutes,
+    figureRoutes,
+    evaluationRoutes,
+    institutionRoutes,
+    programRoutes,
+    favoriteRoutes,
+    rankingRoutes,
+    disciplineRoutes,
+    assessmentRoutes,
+    articleRoutes,
+];

@@ -1,0 +1,3 @@
+import type {Context} from '../context';
+
+export const installStarterArticles = async (_context: Context): Promise<void> => {};

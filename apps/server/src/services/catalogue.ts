@@ -1,0 +1,52 @@
+import {BADGES, type InstitutionSummary} from '@college-advisor/contract/institution-traits';
+import {groupBy} from '@college-advisor/core/collections';
+import {foldForSearch, regionsOf, type Searchable} from '@college-advisor/core/institution-filter';
+import {listInstitutionNames, listInstitutions, listPrograms} from '../repositories/catalogue';
+import type {InstitutionTable, ProgramTable} from '../repositories/tables/catalogue';
+import {cachedWithCatalogue} from './data-cache';
+import {Refusal} from './refusal';
+
+export interface CatalogueInstitution extends Searchable {
+    row: InstitutionTable;
+    formerNames: string[];
+}
+
+export interface Catalogue {
+    institutions: Map<string, CatalogueInstitution>;
+    /** By code, in code order. */
+    programs: Map<string, ProgramTable>;
+}
+
+/** Reads a column that holds a JSON array of strings. */
+export const textList = (json: string | null): string[] =>
+    json ? (JSON.parse(json) as string[]) : [];
+
+const summarise = (row: InstitutionTable): InstitutionSummary => {
+    const {id, name, province, city, type, level, ownership, parentId} = row;
+    const held = [...textList(row.badges), ownership];
+    const badges = BADGES.filter(badge => held.includes(badge));
+    const regionTags = regionsOf(province, city);
+    return {id, name, province, city, type, level, ownership, badges, regionTags, parentId};
+};
+
+/** Every institution and program, held in memory: there are only a few thousand of each. */
+export const loadCatalogue = cachedWithCatalogue(async ({db}): Promise<Catalogue> => {
+    const otherNames = groupBy(await listInstitutionNames(db), name => name.institutionId);
+    const institutions = (await listInstitutions(db)).map(row => {
+        const formerNames = (otherNames.get(row.id) ?? [])
+            .filter(({kind}) => kind === 'former')
+            .map(({name}) => name);
+        const searchText = foldForSearch([row.name, ...formerNames, row.nameEn ?? ''].join('\n'));
+        return [row.id, {row, summary: summarise(row), formerNames, searchText}] as const;
+    });
+    const programs = (await listPrograms(db)).map(row => [row.code, row] as const);
+    return {institutions: new Map(institutions), programs: new Map(programs)};
+});
+
+export const requireInstitution = ({institutions}: Catalogue, id: string): CatalogueInstitution => {
+    const institution = institutions.get(id);
+    if (!institution) {
+        throw new Refusal('notFound', '没有找到这所院校');
+    }
+    return institution;
+};

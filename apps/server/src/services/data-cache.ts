@@ -1,0 +1,46 @@
+import {readDataVersions, type DataScope} from '../repositories/data-versions';
+import {perContext, type Context} from './context';
+
+/** Requests that arrive together share one read, which starts after all of them arrived. */
+const versionReader = perContext(({db}) => {
+    let pending: ReturnType<typeof readDataVersions> | undefined;
+    return () =>
+        (pending ??= new Promise(setImmediate).then(() => {
+            pending = undefined;
+            return readDataVersions(db);
+        }));
+});
+
+/** Changes whenever an import touches one of the scopes. */
+export const dataVersion = async (context: Context, scopes: readonly DataScope[]) => {
+    const versions = await versionReader(context)();
+    return scopes.map(scope => versions[scope] ?? 'starter').join('/');
+};
+
+/**
+ * Keeps what `build` returns, for each list of keys, until an import touches its scopes. The keys
+ * must come from a small fixed set, never from free text.
+ */
+export const cachedUntilImport = <Keys extends (string | number)[], Value>(
+    scopesOf: (...keys: Keys) => readonly DataScope[],
+    build: (context: Context, ...keys: Keys) => Promise<Value>,
+) => {
+    const entriesOf = perContext(() => new Map<string, {version: string; value: Promise<Value>}>());
+    return async (context: Context, ...keys: Keys): Promise<Value> => {
+        const version = await dataVersion(context, scopesOf(...keys));
+        const entries = entriesOf(context);
+        const key = keys.join('|');
+        const known = entries.get(key);
+        if (known?.version === version) {
+            return known.value;
+        }
+        const entry = {version, value: build(context, ...keys)};
+        entries.set(key, entry);
+        entry.value.catch(() => entries.get(key) === entry && entries.delete(key));
+        return entry.value;
+    };
+};
+
+/** The common case: one value built from nationwide data. */
+export const cachedWithCatalogue = <Value>(build: (context: Context) => Promise<Value>) =>
+    cachedUntilImport<[], Value>(() => ['catalogue'], build);
