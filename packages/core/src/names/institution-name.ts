@@ -1,0 +1,11 @@
+/** Half-width letters and digits, round brackets of one kind, and no white space. */
+export const foldInstitutionName = (name: string): string =>
+    name
+        .normalize('NFKC')
+        .replace(/[[【〔{]/gu, '(')
+        .replace(/[\]】〕}]/gu, ')')
+        .replace(/[\s\p{Cf}]/gu, '');
+
+/** Equal for spellings that differ only in brackets, width, letter case or white space. */
+export const institutionKey = (name: string): string =>
+    foldInstitutionName(name).replace(/[()]/gu, '').toLowerCase();
