@@ -1,0 +1,83 @@
+import {
+    BADGE_NAMES,
+    LEVEL_NAMES,
+    OWNERSHIP_NAMES,
+    REGIONS,
+} from '@college-advisor/contract/institution-traits';
+import {PROVINCES} from '@college-advisor/contract/provinces';
+import {groupBy} from '@college-advisor/core/collections';
+import {foldForSearch} from '@college-advisor/core/institution-filter';
+import {listDoubleHighGroups, listFirstClassNames} from '../../repositories/institution-facts';
+import {loadCatalogue, textList, type CatalogueInstitution} from '../catalogue';
+import {cachedWithCatalogue} from '../data-cache';
+import {byChineseName, byProminence} from './prominence';
+import {SHORT_NAMES} from './short-names';
+
+export interface OtherName {
+    folded: string;
+    /** How a row explains a match on this name. */
+    reason: string;
+}
+
+/** An institution with everything that a search can ask about it. */
+export interface DirectoryEntry extends CatalogueInstitution {
+    foldedName: string;
+    otherNames: OtherName[];
+    /** Folded place, type, level and badges, for the refinement. */
+    traitText: string;
+    alumni: string[];
+    firstClassDisciplines: string[];
+    doubleHighTier: string | null;
+    doubleHighGroups: string[];
+}
+
+const otherNamesOf = ({row, formerNames}: CatalogueInstitution): OtherName[] => {
+    const named = (kind: string) => (name: string) => ({
+        folded: foldForSearch(name),
+        reason: `${kind} ${name}`,
+    });
+    return [
+        ...[...formerNames].sort(byChineseName).map(named('原名')),
+        ...(SHORT_NAMES[row.name] ?? []).map(named('简称')),
+        ...(row.nameEn ? [row.nameEn] : []).map(named('英文名')),
+    ];
+};
+
+const traitTextOf = ({summary}: CatalogueInstitution): string =>
+    foldForSearch(
+        [
+            summary.province && PROVINCES[summary.province].name,
+            summary.city && `${summary.city}市`,
+            summary.type && `${summary.type}类`,
+            summary.level && LEVEL_NAMES[summary.level],
+            summary.ownership && OWNERSHIP_NAMES[summary.ownership],
+            ...summary.badges.map(badge => BADGE_NAMES[badge]),
+            ...summary.regionTags.map(region => REGIONS[region].name),
+        ].join('\n'),
+    );
+
+/** Every institution by id, in the default order of lists. */
+export const loadDirectory = cachedWithCatalogue(async context => {
+    const {institutions} = await loadCatalogue(context);
+    const firstClass = groupBy(await listFirstClassNames(context.db), row => row.institutionId);
+    const doubleHigh = groupBy(await listDoubleHighGroups(context.db), row => row.institutionId);
+    const entries = [...institutions.values()].map((institution): DirectoryEntry => {
+        const {id, name, alumni, doubleHighTier} = institution.row;
+        const otherNames = otherNamesOf(institution);
+        const groups = doubleHigh.get(id) ?? [];
+        return {
+            ...institution,
+            searchText: [foldForSearch(name), ...otherNames.map(({folded}) => folded)].join('\n'),
+            foldedName: foldForSearch(name),
+            otherNames,
+            traitText: traitTextOf(institution),
+            alumni: textList(alumni),
+            firstClassDisciplines: (firstClass.get(id) ?? []).flatMap(row => row.discipline ?? []),
+            doubleHighTier: doubleHighTier ?? groups[0]?.tier ?? null,
+            doubleHighGroups: groups.map(row => row.programGroup).sort(byChineseName),
+        };
+    });
+    const compare = byProminence(() => undefined);
+    entries.sort((a, b) => compare(a.summary, b.summary));
+    return new Map(entries.map(entry => [entry.row.id, entry]));
+});
