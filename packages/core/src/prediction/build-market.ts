@@ -1,0 +1,35 @@
+import {readArchives, type Archive} from './archive';
+import type {Figures} from './figures';
+import {forecast} from './forecast';
+import type {BatchMarket, Market} from './market';
+import {packHistories} from './pack-histories';
+import {batchLineOf, latestSeason} from './seasons';
+import {PUBLISHED_DRIFT} from './shared-drift';
+
+const batchMarket = (archive: Archive, examYear: number): BatchMarket => {
+    const {batch, seasons} = archive;
+    const {programs, institutions, groups, restatedTo} = forecast(archive, examYear);
+    const year = latestSeason(seasons, examYear, season => batchLineOf(season, batch) !== null);
+    return {
+        programs: packHistories(programs, examYear),
+        institutions: packHistories(institutions, examYear),
+        groups: packHistories(groups, examYear),
+        restatedTo,
+        batchLine: year === null ? null : {year, score: batchLineOf(seasons.get(year), batch)!},
+        drift: PUBLISHED_DRIFT,
+        hitRates: {programs: null, institutions: null},
+    };
+};
+
+/** Turns a province and track's published rows into all that predictions for an exam year need. */
+export const buildMarket = (input: Figures & {examYear: number}): Market => {
+    const {province, examYear} = input;
+    const {bachelor, junior} = readArchives(input);
+    const year = latestSeason(bachelor.seasons, examYear, season => season.table !== null);
+    return {
+        province,
+        examYear,
+        table: year === null ? null : {...bachelor.seasons.get(year)!.table!, year},
+        batches: {bachelor: batchMarket(bachelor, examYear), junior: batchMarket(junior, examYear)},
+    };
+};

@@ -1,0 +1,94 @@
+import {mean} from 'simple-statistics';
+import {groupBy} from '../collections';
+import {parseElectives} from '../names/electives';
+import {byStrictness, labelled, strictest, type Cut, type Kind} from './cut';
+
+/** Cuts that have a rank, strictest first; all of them where none has. */
+const ordered = (cuts: readonly Cut[]): Cut[] => {
+    const ranked = cuts.filter(cut => cut.rank !== null);
+    return (ranked.length > 0 ? ranked : [...cuts]).sort(byStrictness);
+};
+
+/** Tables repeat keys. The stricter line is the one that cannot mislead. */
+const withoutRepeats = (cuts: readonly Cut[], keyOf: (cut: Cut) => unknown): Cut[] =>
+    [...groupBy(cuts, keyOf).values()].map(strictest);
+
+const meanRank = (cuts: readonly Cut[]): number | null => {
+    const ranks = cuts.flatMap(cut => cut.rank ?? []);
+    return ranks.length > 0 ? Math.round(mean(ranks)) : null;
+};
+
+const fromProgram = (program: Cut): Cut => ({
+    ...program,
+    name: null,
+    baseName: null,
+    notes: null,
+    planCount: null,
+    tuition: null,
+    averageScore: null,
+    derived: true,
+});
+
+const easiestOrdinary = (cuts: readonly Cut[]): Cut => {
+    const sorted = ordered(cuts);
+    return sorted[Math.floor((sorted.length - 1) * 0.9)]!;
+};
+
+const groupsOf = (published: readonly Cut[], programs: readonly Cut[]): Cut[] => {
+    const grouped = [...published, ...programs].filter(cut => cut.groupCode !== null);
+    return [...groupBy(grouped, cut => cut.groupCode!)].map(([code, cuts]) => {
+        const own = cuts.filter(cut => cut.name === null);
+        const members = cuts.filter(cut => cut.name !== null);
+        const plain = members.filter(cut => cut.label === null);
+        const line =
+            own.length > 0
+                ? strictest(own)
+                : fromProgram(ordered(plain.length > 0 ? plain : members).at(-1)!);
+        const requirement = parseElectives(line.electives ?? '')?.clauses.join('+') ?? '';
+        return {
+            ...line,
+            key: code,
+            family: labelled(requirement, line.label),
+            members: members.map(cut => cut.key),
+            averageRank: line.averageScore ? line.averageRank : (meanRank(members) ?? line.rank),
+        };
+    });
+};
+
+/** The line of one admission type: published, else that of a published group, else derived. */
+const institutionLine = (cuts: readonly Cut[]): Cut => {
+    const programs = cuts.filter(cut => cut.name !== null);
+    const groups = cuts.filter(cut => cut.name === null && cut.groupCode !== null);
+    const own = cuts.filter(cut => cut.name === null && cut.groupCode === null);
+    const line =
+        ordered(withoutRepeats(own, cut => cut.stage)).at(-1) ??
+        (groups.length > 0
+            ? {...easiestOrdinary(groups), planCount: null, tuition: null, notes: null}
+            : {...fromProgram(easiestOrdinary(programs)), electives: null});
+    const key = labelled('', line.label);
+    return {
+        ...line,
+        key,
+        family: key,
+        groupCode: null,
+        members: [],
+        averageRank: line.averageScore
+            ? line.averageRank
+            : (meanRank(programs) ?? meanRank(groups) ?? line.rank),
+    };
+};
+
+/** Sorts one institution's lines of one year into its program, group and institution cuts. */
+export const deriveLines = (lines: readonly Cut[]): Record<Kind, Cut[]> => {
+    const programLines = lines.filter(cut => cut.name !== null);
+    const otherLines = lines.filter(cut => cut.name === null);
+    const programs = withoutRepeats(programLines, cut => cut.key);
+    const groups = groupsOf(otherLines, programLines);
+    const sources = [
+        ...otherLines.filter(cut => cut.groupCode === null),
+        ...groups.filter(group => !group.derived),
+        ...programs,
+    ];
+    const institutions = [...groupBy(sources, cut => cut.label).values()].map(institutionLine);
+    return {programs, groups, institutions};
+};

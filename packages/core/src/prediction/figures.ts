@@ -1,0 +1,33 @@
+import type {Track} from '@college-advisor/contract/enums';
+import type {ProvinceCode} from '@college-advisor/contract/provinces';
+
+interface Dated {
+    year: number;
+    track: Track;
+}
+
+export interface PublishedLine extends Dated {
+    batchName: string;
+    institutionId: string;
+    groupCode: string | null;
+    programName: string | null;
+    admissionType: string | null;
+    electives: string | null;
+    planCount: number | null;
+    tuition: number | null;
+    notes: string | null;
+    minScore: number | null;
+    avgScore: number | null;
+    minRank: number | null;
+}
+
+/** Everything published for one province and one track lineage, over all years. */
+export interface Figures {
+    province: ProvinceCode;
+    lines: readonly PublishedLine[];
+    scoreRanks: readonly (Dated & {score: number; cumulativeRank: number})[];
+    batchLines: readonly (Dated & {batchName: string; score: number})[];
+    /** The catalogue's levels sort out batches that mix bachelor and junior places. */
+    programs: readonly {name: string; level: string}[];
+    institutions: readonly {id: string; level: string | null}[];
+}

@@ -1,0 +1,117 @@
+import type {ScoreMode, Track} from '@college-advisor/contract/enums';
+import type {Cut} from './cut';
+import {probability, YEAR_WEIGHTS} from './formula';
+import {ORIGINS, TEXT_FIELDS, type Histories, type TextField} from './market';
+import {BOUNDED_TIERS} from './tiers';
+
+export interface HistoryYear {
+    year: number;
+    track: Track;
+    score: number | null;
+    averageScore: number | null;
+    rank: number | null;
+    /** The rank was looked up in that year's score table, not published with the line. */
+    rankFromScore: boolean;
+    equivalentRank: number | null;
+    batchLine: number | null;
+    margin: number | null;
+    /** Renormalised over the years that have a rank; 0 for a year without one. */
+    weight: number;
+    derived: boolean;
+}
+
+export interface History extends Pick<Cut, TextField | 'planCount' | 'tuition' | 'averageRank'> {
+    /** Only the years present, newest first. */
+    years: HistoryYear[];
+    derived: boolean;
+    /** The latest known cut-off sat on the batch line: reaching the line was enough. */
+    onTheLine: boolean;
+    /** 大小年: the cut-off has swung well beyond the market's own drift. */
+    volatile: boolean;
+    absentFromLatest: boolean;
+    insufficientData: boolean;
+}
+
+/** A line swings when its equivalent rank changes by this factor from one year to the next. */
+const SWING = 1.4;
+
+export const textAt = <Field extends TextField>(histories: Histories, field: Field, row: number) =>
+    histories.texts[histories.text[field][row]!] as Cut[Field];
+
+export const rowsOf = ({rows}: Histories, institutionId: string): number[] => {
+    const [start, end] = rows.get(institutionId) ?? [0, 0];
+    return Array.from({length: end - start}, (_, offset) => start + offset);
+};
+
+/** Null when the row has no rank history. */
+export const probabilityAt = (histories: Histories, row: number, rank: number, mode: ScoreMode) =>
+    probability(histories.equivalentRank, rank, mode, row * YEAR_WEIGHTS.length);
+
+/** The formula's tier as an index into `TIERS`, without evaluating it; -1 with no rank history. */
+export const tierIndexAt = (histories: Histories, row: number, rank: number, mode: ScoreMode) => {
+    if (histories.averageRank[row] === 0) {
+        return -1;
+    }
+    const boundaries = histories.boundaries[mode];
+    const start = row * BOUNDED_TIERS.length;
+    let tier = 0;
+    while (tier < BOUNDED_TIERS.length && rank > boundaries[start + tier]!) {
+        tier++;
+    }
+    return tier;
+};
+
+/** Whether the row has cut inside the table's "top N" band, where only an exact rank can tell. */
+export const cutsInsideBand = (histories: Histories, row: number, bandRank: number): boolean =>
+    histories.equivalentRank
+        .subarray(row * YEAR_WEIGHTS.length, (row + 1) * YEAR_WEIGHTS.length)
+        .some(rank => rank > 0 && rank <= bandRank);
+
+const yearsAt = (histories: Histories, row: number): HistoryYear[] => {
+    const start = row * YEAR_WEIGHTS.length;
+    const weights = YEAR_WEIGHTS.map((weight, age) => (histories.rank[start + age] ? weight : 0));
+    const total = weights.reduce<number>((sum, weight) => sum + weight, 0);
+    return histories.years.flatMap((year, age) => {
+        const cell = start + age;
+        const origin = ORIGINS[histories.origin[cell]!];
+        const score = histories.score[cell] || null;
+        const batchLine = histories.batchLine[cell] || null;
+        return origin
+            ? {
+                  year,
+                  track: histories.tracks[age]!,
+                  score,
+                  averageScore: histories.averageScore[cell] || null,
+                  rank: histories.rank[cell] || null,
+                  equivalentRank: histories.equivalentRank[cell] || null,
+                  batchLine,
+                  margin: score && batchLine && score - batchLine,
+                  // Rounded so that 0.4 does not read 0.4000000000000001.
+                  weight: total && Math.round((weights[age]! / total) * 1e12) / 1e12,
+                  ...origin,
+              }
+            : [];
+    });
+};
+
+const swings = (ranks: readonly number[]): boolean =>
+    ranks.slice(1).some((rank, at) => Math.abs(Math.log(rank / ranks[at]!)) >= Math.log(SWING));
+
+export const historyAt = (histories: Histories, row: number): History => {
+    const texts = TEXT_FIELDS.map(field => [field, textAt(histories, field, row)]);
+    const years = yearsAt(histories, row);
+    const ranks = years.flatMap(year => year.equivalentRank ?? []);
+    const margin = years.find(year => year.margin !== null)?.margin ?? null;
+    return {
+        ...(Object.fromEntries(texts) as Pick<Cut, TextField>),
+        planCount: histories.planCount[row] || null,
+        tuition: histories.tuition[row] || null,
+        averageRank: histories.averageRank[row] || null,
+        years,
+        derived: years.some(year => year.derived),
+        onTheLine: margin !== null && margin <= 0,
+        volatile: swings(ranks),
+        absentFromLatest: years[0]?.year !== histories.years[0],
+        insufficientData: (ranks.length || years.length) < 2,
+    };
+};

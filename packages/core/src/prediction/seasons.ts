@@ -1,0 +1,68 @@
+import {TRACKS, type Batch, type Track} from '@college-advisor/contract/enums';
+import type {Stage} from '@college-advisor/contract/line-traits';
+import {groupBy} from '../collections';
+import {readBatchLine, type BatchLineReading} from '../names/batch';
+import type {Figures} from './figures';
+import {scoreTable, type ScoreTable} from './score-table';
+
+/** What a province publishes with the scores, before anyone files. */
+export interface Season {
+    table: (ScoreTable & {track: Track}) | null;
+    batchLines: (BatchLineReading & {score: number})[];
+}
+
+export type Seasons = Map<number, Season>;
+
+/** Should a year hold both tracks of a lineage, the new one stands: they are different rankings. */
+export const rowsByYear = <Row extends {year: number; track: Track}>(rows: readonly Row[]) =>
+    new Map(
+        [...groupBy(rows, row => row.year)].map(([year, ofYear]) => {
+            const tracks = groupBy(ofYear, row => row.track);
+            const track = TRACKS.find(candidate => tracks.has(candidate))!;
+            return [year, {track, rows: tracks.get(track)!}];
+        }),
+    );
+
+export const readSeasons = ({scoreRanks, batchLines}: Figures): Seasons => {
+    const tables = rowsByYear(scoreRanks);
+    const lines = rowsByYear(batchLines);
+    const seasonOf = (year: number): Season => {
+        const table = tables.get(year);
+        return {
+            table: table ? {...scoreTable(table.rows), track: table.track} : null,
+            batchLines: (lines.get(year)?.rows ?? []).map(({batchName, score}) => ({
+                ...readBatchLine(batchName),
+                score,
+            })),
+        };
+    };
+    return new Map([...tables.keys(), ...lines.keys()].map(year => [year, seasonOf(year)]));
+};
+
+/** The lowest control line that fits a batch and, where known, a stage and a candidate class. */
+export const batchLineOf = (
+    season: Season | undefined,
+    batch: Batch,
+    stage: Stage | null = null,
+    candidateClass: string | null = null,
+): number | null => {
+    const agree = (a: string | null, b: string | null) => a === null || b === null || a === b;
+    let lowest: number | null = null;
+    for (const line of season?.batchLines ?? []) {
+        const fits = agree(line.stage, stage) && agree(line.candidateClass, candidateClass);
+        if (line.batch === batch && fits) {
+            lowest = Math.min(lowest ?? Infinity, line.score);
+        }
+    }
+    return lowest;
+};
+
+/** The latest year, up to the exam year, whose season has what `has` asks for. */
+export const latestSeason = (
+    seasons: Seasons,
+    examYear: number,
+    has: (season: Season) => boolean,
+): number | null => {
+    const years = [...seasons].filter(([year, season]) => year <= examYear && has(season));
+    return years.length > 0 ? Math.max(...years.map(([year]) => year)) : null;
+};
