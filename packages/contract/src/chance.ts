@@ -45,6 +45,8 @@ export const chanceSchema = z.object({
     programName: z.string().optional(),
     groupCode: z.string().optional(),
     admissionType: admissionTypeSchema,
+    /** What sets the line apart from the plain ordinary one: 中外合作, 国家专项, 境外校区. */
+    label: z.string().nullable(),
     stage: stageSchema.nullable(),
     eligibility: eligibilitySchema,
     /** Null without a rank history, and where the exact rank is needed. */
@@ -89,6 +91,8 @@ export const standingSchema = z.object({
     rankYear: z.number().nullable(),
     /** The latest control line of the batch; where there are several, the lowest. */
     batchLine: controlLineSchema.nullable(),
+    /** All of that year's lines for the batch: 一批 and 二批, or Tibet's two classes. */
+    controlLines: z.array(controlLineSchema),
     /** A real score under the exam year's line cannot be filed in this batch. */
     belowBatchLine: z.boolean(),
 });
@@ -98,7 +102,7 @@ export const NOTICE_CODES = [
     'sampleFigures',
     'noData',
     'belowBatchLine',
-    'estimateBelowBatchLine',
+    'belowPastBatchLine',
     'lessReliable',
     'noRankHistory',
     'exactRankNeeded',

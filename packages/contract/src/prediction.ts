@@ -43,6 +43,8 @@ export const resultRowSchema = chanceSchema.extend({
     badges: z.array(badgeSchema),
     /** The rank that the strategy sorted by: lower comes first, and null last. */
     sortValue: z.number().nullable(),
+    /** `sortValue` in words: 平均位次 12,345. */
+    sortText: z.string().nullable(),
 });
 export type ResultRow = z.infer<typeof resultRowSchema>;
 

@@ -1,3 +1,34 @@
+import {
+    admissionRecordsQuerySchema,
+    admissionRecordsSchema,
+    batchLinesQuerySchema,
+    batchLinesSchema,
+    scoreRankQuerySchema,
+    scoreRanksSchema,
+} from '@college-advisor/contract/figures';
+import {showAdmissionRecords} from '../services/figures/admission-records';
+import {showBatchLines, showScoreRanks} from '../services/figures/score-tables';
 import type {Routes} from './api';
 
-export const figureRoutes: Routes = () => {};
+export const figureRoutes: Routes = (api, context) => {
+    api.get(
+        '/batch-lines',
+        {schema: {querystring: batchLinesQuerySchema, response: {200: batchLinesSchema}}},
+        ({query}) => showBatchLines(context, query),
+    );
+    api.get(
+        '/score-rank',
+        {schema: {querystring: scoreRankQuerySchema, response: {200: scoreRanksSchema}}},
+        ({query}) => showScoreRanks(context, query),
+    );
+    api.get(
+        '/admission-records',
+        {
+            schema: {
+                querystring: admissionRecordsQuerySchema,
+                response: {200: admissionRecordsSchema},
+            },
+        },
+        ({caller, query}) => showAdmissionRecords(context, caller, query),
+    );
+};

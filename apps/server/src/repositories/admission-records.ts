@@ -1,0 +1,49 @@
+import type {Paging} from '@college-advisor/contract/inputs';
+import type {ProvinceCode} from '@college-advisor/contract/provinces';
+import type {Database} from './database';
+import {inCohorts, LINE_COLUMNS, type Cohorts} from './figures';
+
+export interface RecordSelection extends Cohorts {
+    institutionId?: string;
+    withPrograms: boolean;
+}
+
+const selected = (db: Database, {institutionId, withPrograms, ...cohorts}: RecordSelection) =>
+    db
+        .selectFrom('admissionLines')
+        .where(inCohorts(cohorts))
+        .where(eb => eb.and({institutionId}))
+        .$if(!withPrograms, query => query.where('programName', 'is', null));
+
+export const countRecords = async (db: Database, selection: RecordSelection): Promise<number> => {
+    const {total} = await selected(db, selection)
+        .select(eb => eb.fn.countAll<number>().as('total'))
+        .executeTakeFirstOrThrow();
+    return total;
+};
+
+/** Newest first; then by institution, with its own lines before its programs', hardest first. */
+export const listRecords = (db: Database, selection: RecordSelection, {page, pageSize}: Paging) =>
+    selected(db, selection)
+        .select(LINE_COLUMNS)
+        .orderBy('year', 'desc')
+        .orderBy('institutionId')
+        .orderBy(eb => eb('programName', 'is not', null))
+        .orderBy('minScore', order => order.desc().nullsLast())
+        .orderBy('minRank', order => order.asc().nullsLast())
+        // Lines have no key, so the other columns keep pages from overlapping.
+        .$call(query => LINE_COLUMNS.reduce((sorted, column) => sorted.orderBy(column), query))
+        .limit(pageSize)
+        .offset((page - 1) * pageSize)
+        .execute();
+
+export const hasMoreLinesThan = async (db: Database, province: ProvinceCode, count: number) => {
+    const next = await db
+        .selectFrom('admissionLines')
+        .select('year')
+        .where('province', '=', province)
+        .limit(1)
+        .offset(count)
+        .executeTakeFirst();
+    return next !== undefined;
+};
