@@ -1,3 +1,8 @@
+import {idParamsSchema} from '@college-advisor/contract/inputs';
+import {
+    comparisonSchema,
+    institutionDetailSchema,
+} from '@college-advisor/contract/institution-detail';
 import {
     citiesQuerySchema,
     cityListSchema,
@@ -5,6 +10,7 @@ import {
     institutionListSchema,
     institutionSearchSchema,
 } from '@college-advisor/contract/institution-search';
+import {readComparison, readInstitution} from '../services/institutions/detail';
 import {listCities, loadFilterOptions} from '../services/institutions/filter-options';
 import {searchInstitutions} from '../services/institutions/search';
 import type {Routes} from './api';
@@ -22,5 +28,13 @@ export const institutionRoutes: Routes = (api, context) => {
     );
     api.get('/institutions/filter-options', {schema: {response: {200: filterOptionsSchema}}}, () =>
         loadFilterOptions(context),
+    );
+    api.get(
+        '/institutions/:id',
+        {schema: {params: idParamsSchema, response: {200: institutionDetailSchema}}},
+        ({params}) => readInstitution(context, params.id),
+    );
+    api.get('/comparison', {schema: {response: {200: comparisonSchema}}}, ({caller}) =>
+        readComparison(context, caller),
     );
 };

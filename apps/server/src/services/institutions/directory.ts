@@ -1,3 +1,4 @@
+import {BATCHES} from '@college-advisor/contract/enums';
 import {
     BADGE_NAMES,
     LEVEL_NAMES,
@@ -10,6 +11,7 @@ import {foldForSearch} from '@college-advisor/core/institution-filter';
 import {listDoubleHighGroups, listFirstClassNames} from '../../repositories/institution-facts';
 import {loadCatalogue, textList, type CatalogueInstitution} from '../catalogue';
 import {cachedWithCatalogue} from '../data-cache';
+import {loadPrestigeOrder} from '../ratings/orders';
 import {byChineseName, byProminence} from './prominence';
 import {SHORT_NAMES} from './short-names';
 
@@ -77,7 +79,10 @@ export const loadDirectory = cachedWithCatalogue(async context => {
             doubleHighGroups: groups.map(row => row.programGroup).sort(byChineseName),
         };
     });
-    const compare = byProminence(() => undefined);
+    const orders = await Promise.all(BATCHES.map(batch => loadPrestigeOrder(context, batch)));
+    const compare = byProminence(
+        ({id, level}) => orders[BATCHES.indexOf(level ?? 'bachelor')]?.ranks.get(id)?.rank,
+    );
     entries.sort((a, b) => compare(a.summary, b.summary));
     return new Map(entries.map(entry => [entry.row.id, entry]));
 });

@@ -17,9 +17,10 @@ const CLASSES: ((summary: InstitutionSummary) => boolean)[] = [
 
 /** Well-known before obscure. It only orders lists, and is never shown as a ranking. */
 export const byProminence =
-    (rankOf: (id: string) => number | undefined) =>
+    (rankOf: (summary: InstitutionSummary) => number | undefined) =>
     (a: InstitutionSummary, b: InstitutionSummary): number =>
         CLASSES.findIndex(holds => holds(a)) - CLASSES.findIndex(holds => holds(b)) ||
-        (rankOf(a.id) ?? Number.MAX_SAFE_INTEGER) - (rankOf(b.id) ?? Number.MAX_SAFE_INTEGER) ||
+        (rankOf(a) ?? Number.MAX_SAFE_INTEGER) - (rankOf(b) ?? Number.MAX_SAFE_INTEGER) ||
+        Number(a.parentId !== null) - Number(b.parentId !== null) ||
         byChineseName(a.name, b.name) ||
         byChineseName(a.id, b.id);
