@@ -1,9 +1,10 @@
 import {mkdirSync} from 'node:fs';
 import {dirname} from 'node:path';
 import Sqlite from 'better-sqlite3';
-import {Kysely, PostgresDialect, SqliteDialect} from 'kysely';
+import {Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
 import type {Database, Tables} from './database';
+import {PatientSqliteDialect} from './sqlite-dialect';
 
 export type DatabaseLocation =
     {kind: 'sqlite'; file: string} | {kind: 'postgres'; url: string} | {kind: 'memory'};
@@ -37,5 +38,5 @@ export const connect = (location: DatabaseLocation): Database => {
         mkdirSync(dirname(location.file), {recursive: true});
     }
     const database = openSqlite(location.kind === 'sqlite' ? location.file : ':memory:');
-    return new Kysely<Tables>({dialect: new SqliteDialect({database})});
+    return new Kysely<Tables>({dialect: new PatientSqliteDialect(database)});
 };

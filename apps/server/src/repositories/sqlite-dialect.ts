@@ -1,0 +1,82 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import Sqlite from 'better-sqlite3';
+import {
+    CompiledQuery,
+    SqliteAdapter,
+    SqliteDialect,
+    SqliteDriver,
+    type DatabaseConnection,
+    type TransactionSettings,
+} from 'kysely';
+
+/** Under the app's 15 s timeout, so that the user hears the refusal. */
+const LOCK_WAIT_MS = 12_000;
+const RETRY_MS = 20;
+
+export const isSqliteBusy = (error: unknown): boolean =>
+    error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+
+/**
+ * SQLite's own busy timeout sleeps on the event loop, so one sign-in during an import would stall
+ * every request. This driver waits with the connection released, and reads go on meanwhile.
+ */
+class PatientDriver extends SqliteDriver {
+    constructor(private readonly database: Sqlite.Database) {
+        super({database});
+    }
+
+    override async acquireConnection(): Promise<DatabaseConnection> {
+        const connection = await super.acquireConnection();
+        return {
+            executeQuery: query => this.whenFree(() => connection.executeQuery(query)),
+            streamQuery: (query, size) => connection.streamQuery(query, size),
+        };
+    }
+
+    /** A writer takes the lock at the start, the only point where it can wait and lose nothing. */
+    override async beginTransaction(
+        connection: DatabaseConnection,
+        settings?: TransactionSettings,
+    ) {
+        const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
+        await connection.executeQuery(CompiledQuery.raw(begin));
+    }
+
+    private async whenFree<Result>(run: () => Promise<Result>): Promise<Result> {
+        const deadline = Date.now() + LOCK_WAIT_MS;
+        for (;;) {
+            try {
+                return await run();
+            } catch (error) {
+                if (!isSqliteBusy(error) || this.database.inTransaction || Date.now() > deadline) {
+                    throw error;
+                }
+                await super.releaseConnection();
+                await sleep(RETRY_MS);
+                await super.acquireConnection();
+            }
+        }
+    }
+}
+
+/** SQLite can roll back schema changes, which makes a migration all or nothing. */
+class TransactionalAdapter extends SqliteAdapter {
+    override get supportsTransactionalDdl(): boolean {
+        return true;
+    }
+}
+
+export class PatientSqliteDialect extends SqliteDialect {
+    constructor(private readonly database: Sqlite.Database) {
+        super({database});
+        database.pragma('busy_timeout = 0');
+    }
+
+    override createDriver() {
+        return new PatientDriver(this.database);
+    }
+
+    override createAdapter() {
+        return new TransactionalAdapter();
+    }
+}
