@@ -73,7 +73,6 @@ const createMembership = async (db: Schema) => {
     });
     await createUniqueIndex(db, 'familyInvites', ['ownerId']);
     await createTable(db, 'familyPlaces', {
-        id: primaryKey('text'),
         ownerId: ownedByUser,
         memberId: ownedByUser,
         joinedAt: required('text'),

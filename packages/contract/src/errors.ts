@@ -6,6 +6,7 @@ export const ERROR_STATUS = {
     unauthorized: 401,
     vipRequired: 402,
     forbidden: 403,
+    billingUnavailable: 403,
     notFound: 404,
     conflict: 409,
     alreadyUsed: 409,
@@ -18,7 +19,6 @@ export const ERROR_STATUS = {
     rankRequired: 422,
     rateLimited: 429,
     internal: 500,
-    billingUnavailable: 501,
     unavailable: 503,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
@@ -31,8 +31,15 @@ export const errorSchema = z.object({
 });
 export type ErrorBody = z.infer<typeof errorSchema>;
 
+interface Issues {
+    issues: readonly {path: readonly PropertyKey[]; message: string}[];
+}
+
 /** The first message for each input path; forms and the server both report errors this way. */
-export const fieldErrors = (error: z.ZodError): Record<string, string> =>
-    Object.fromEntries(
-        error.issues.map(issue => [issue.path.join('.'), issue.message] as const).reverse(),
-    );
+export const fieldErrors = ({issues}: Issues): Record<string, string> => {
+    const fields: Record<string, string> = {};
+    for (const {path, message} of issues) {
+        fields[path.join('.')] ??= message;
+    }
+    return fields;
+};

@@ -16,6 +16,19 @@ export const idParamsSchema = z.object({id: idSchema});
 export const keywordSchema = lineOfText(50);
 export const yearSchema = z.coerce.number<number>().int().min(1977).max(2100);
 
+/** A code as people type or paste it: in any case or width, with spaces or dashes. */
+export const typedCodeSchema = z
+    .string({error: '请输入代码'})
+    .max(100, '代码过长，请核对')
+    .overwrite(text =>
+        text
+            .normalize('NFKC')
+            .replace(/[\s\p{Pd}\p{Cf}]/gu, '')
+            .toUpperCase(),
+    )
+    .min(1, '请输入代码')
+    .regex(/^[A-Z0-9]*$/, '代码只含字母和数字');
+
 export const pagingSchema = z.object({
     page: z.coerce.number<number>().int().min(1).max(100_000).default(1),
     pageSize: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),

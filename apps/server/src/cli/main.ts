@@ -1,4 +1,5 @@
 import {Command} from 'commander';
+import {addReferrerCommands, addVoucherCommands} from './accounts';
 import {addArticleCommands} from './articles';
 import {addBacktestCommands} from './backtest';
 import {addDataCommands} from './data';
@@ -7,7 +8,14 @@ import {addServeCommand} from './serve';
 const program = new Command('college-advisor').description(
     'Run and maintain the College Advisor server',
 );
-for (const add of [addServeCommand, addDataCommands, addBacktestCommands, addArticleCommands]) {
+for (const add of [
+    addServeCommand,
+    addDataCommands,
+    addBacktestCommands,
+    addArticleCommands,
+    addVoucherCommands,
+    addReferrerCommands,
+]) {
     add(program);
 }
 

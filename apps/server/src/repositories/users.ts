@@ -12,14 +12,14 @@ export const findOrCreateUser = (db: Database, user: UserTable) =>
         .returning('id')
         .executeTakeFirstOrThrow();
 
-/** Makes other transactions on this user wait. Call it first: an empty write is a portable lock. */
+/** Makes other transactions on this user wait. An empty write is a lock on either database. */
 export const lockUser = (db: Database, id: string) =>
     db
         .updateTable('users')
         .set(eb => ({createdAt: eb.ref('createdAt')}))
         .where('id', '=', id)
         .returning('vipExpiresAt')
-        .executeTakeFirst();
+        .executeTakeFirstOrThrow();
 
 export const setVipExpiry = (db: Database, id: string, vipExpiresAt: string) =>
     db.updateTable('users').set({vipExpiresAt}).where('id', '=', id).execute();

@@ -1,8 +1,9 @@
 import {accountSchema, sessionSchema, signInRequestSchema} from '@college-advisor/contract/account';
 import {profileInputSchema, profileSchema} from '@college-advisor/contract/profile';
-import {readProfile, saveProfile} from '../services/accounts/profile';
+import {deleteAccount, readAccount} from '../services/accounts/account';
+import {saveProfile} from '../services/accounts/profile';
 import {signIn} from '../services/accounts/sign-in';
-import {examYear} from '../services/context';
+import {rateLimits} from '../services/rate-limits';
 import type {Routes} from './api';
 
 export const accountRoutes: Routes = (api, context) => {
@@ -12,14 +13,18 @@ export const accountRoutes: Routes = (api, context) => {
             config: {public: true},
             schema: {body: signInRequestSchema.nullish(), response: {200: sessionSchema}},
         },
-        ({body}) => signIn(context, body?.deviceSecret),
+        async ({body, ip}) => {
+            await rateLimits(context).signInsByAddress.spend(ip);
+            return signIn(context, body?.deviceSecret);
+        },
     );
-    api.get('/account', {schema: {response: {200: accountSchema}}}, async ({caller}) => ({
-        ...caller,
-        level: caller.vip ? ('vip' as const) : ('free' as const),
-        profile: await readProfile(context, caller.userId),
-        examYear: examYear(context),
-    }));
+    api.get('/account', {schema: {response: {200: accountSchema}}}, ({caller}) =>
+        readAccount(context, caller),
+    );
+    api.delete('/account', async ({caller}, reply) => {
+        await deleteAccount(context, caller);
+        return reply.status(204).send();
+    });
     api.put(
         '/profile',
         {schema: {body: profileInputSchema, response: {200: profileSchema}}},

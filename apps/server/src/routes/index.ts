@@ -1,5 +1,9 @@
 import {accountRoutes} from './account';
 import type {Routes} from './api';
+import {familyRoutes} from './family';
+import {healthRoutes} from './health';
+import {referrerRoutes} from './referrers';
+import {vipRoutes} from './vip';
 import {predictionRoutes} from './prediction';
 import {figureRoutes} from './figures';
 import {evaluationRoutes} from './evaluations';
@@ -12,7 +16,11 @@ import {assessmentRoutes} from './assessments';
 import {articleRoutes} from './articles';
 
 export const ALL_ROUTES: Routes[] = [
+    healthRoutes,
     accountRoutes,
+    vipRoutes,
+    familyRoutes,
+    referrerRoutes,
     predictionRoutes,
     figureRoutes,
     evaluationRoutes,

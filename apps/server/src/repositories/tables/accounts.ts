@@ -1,5 +1,6 @@
 import type {ScoreMode, Track} from '@college-advisor/contract/enums';
 import type {ProvinceCode} from '@college-advisor/contract/provinces';
+import type {ReferrerStatus} from '@college-advisor/contract/referrer';
 
 export interface UserTable {
     id: string;
@@ -56,8 +57,6 @@ export interface FamilyInviteTable {
 }
 
 export interface FamilyPlaceTable {
-    /** Names a member to the owner without giving away the member's account id. */
-    id: string;
     ownerId: string;
     memberId: string;
     joinedAt: string;
@@ -67,7 +66,7 @@ export interface ReferrerTable {
     userId: string;
     name: string;
     phone: string;
-    status: 'pending' | 'approved' | 'rejected';
+    status: ReferrerStatus;
     code: string | null;
     createdAt: string;
 }

@@ -4,6 +4,8 @@ import {Refusal} from '../refusal';
 /** The signed-in user behind a request. */
 export interface Caller extends Entitlement {
     userId: string;
+    /** The network address, used for rate limits and never stored. */
+    address: string;
 }
 
 /** Every VIP gate goes through here. `feature` completes "…是 VIP 功能". */

@@ -33,10 +33,16 @@ export const signIn = ({db, now}: Context, deviceSecret?: string): Promise<Sessi
         return {userId, token};
     });
 
-export const identify = async ({db, now}: Context, token: string | undefined): Promise<Caller> => {
-    const holder = token && (await findTokenHolder(db, hashSecret(token), now().toISOString()));
+export const identify = async (
+    context: Context,
+    token: string | undefined,
+    address: string,
+): Promise<Caller> => {
+    const now = context.now();
+    const holder =
+        token && (await findTokenHolder(context.db, hashSecret(token), now.toISOString()));
     if (!holder) {
         throw new Refusal('unauthorized', '登录已失效，请重试');
     }
-    return {userId: holder.id, ...entitlementAt(holder, now())};
+    return {userId: holder.id, address, ...entitlementAt(holder, now)};
 };
