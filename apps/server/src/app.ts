@@ -1,14 +1,13 @@
-import fastifySwagger from '@fastify/swagger';
-import fastifySwaggerUi from '@fastify/swagger-ui';
+import fastifyCompress from '@fastify/compress';
 import Fastify, {type FastifyInstance} from 'fastify';
-import {
-    jsonSchemaTransform,
-    serializerCompiler,
-    validatorCompiler,
-} from 'fastify-type-provider-zod';
+import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import {z} from 'zod';
+import {serveApiReference} from './plugins/api-reference';
 import {requireSignIn} from './plugins/authentication';
-import {handleErrors} from './plugins/errors';
+import {controlCaching} from './plugins/caching';
+import {refuseUnknownRoute, replyWithError} from './plugins/errors';
+import {parseJsonBodies} from './plugins/json-body';
+import {loggerOptions} from './plugins/logging';
 import {serveWebApp} from './plugins/web-app';
 import {ALL_ROUTES} from './routes';
 import type {Context} from './services/context';
@@ -17,22 +16,30 @@ z.config(z.locales.zhCN());
 
 /** Builds the server without listening. `webRoot` is the folder of the browser build. */
 export const buildApp = async (context: Context, webRoot?: string): Promise<FastifyInstance> => {
-    const app = Fastify({logger: {level: context.settings.logLevel}, bodyLimit: 64 * 1024});
+    const app = Fastify({
+        logger: loggerOptions(context.settings),
+        trustProxy: context.settings.trustProxy,
+        frameworkErrors: replyWithError,
+        requestTimeout: 30_000,
+    });
     app.setValidatorCompiler(validatorCompiler);
     app.setSerializerCompiler(serializerCompiler);
-    handleErrors(app);
-    await app.register(fastifySwagger, {
-        transform: jsonSchemaTransform,
-        openapi: {openapi: '3.1.0', info: {title: 'College Advisor', version: '0.1.0'}},
+    app.setErrorHandler(replyWithError);
+    app.setNotFoundHandler(refuseUnknownRoute);
+    parseJsonBodies(app);
+    await app.register(fastifyCompress, {
+        encodings: ['gzip'],
+        zlibOptions: {level: 3},
+        globalDecompression: false,
     });
-    await app.register(fastifySwaggerUi, {routePrefix: '/docs'});
+    await serveApiReference(app);
     if (webRoot) {
         await serveWebApp(app, webRoot);
     }
-    app.get('/health', async () => ({status: 'ok'}));
     await app.register(async api => {
+        await controlCaching(api);
         requireSignIn(api, context);
-        ALL_ROUTES.forEach(routes => routes(api.withTypeProvider(), context));
+        ALL_ROUTES.forEach(addRoutes => addRoutes(api.withTypeProvider(), context));
     });
     return app;
 };
