@@ -1,0 +1,53 @@
+import type {Batch} from '@college-advisor/contract/enums';
+import {prestigeEdition, type PrestigeRank} from '@college-advisor/core/ratings/prestige';
+import {listCityRanks, listRanksOfRanking} from '../../repositories/ratings';
+import {loadCatalogue} from '../catalogue';
+import {cachedUntilImport, cachedWithCatalogue} from '../data-cache';
+
+/** One edition of one list. Whatever it does not hold is unranked. */
+export interface Order<Rank> {
+    name: string;
+    year: number;
+    ranks: Map<string, Rank>;
+}
+
+const PRESTIGE_RANKINGS: Record<Batch, string> = {
+    bachelor: '软科中国大学排名',
+    junior: '软科中国高职院校排名',
+};
+
+/** By institution id. A campus stands with its university, which is ranked as a whole. */
+export const loadPrestigeOrder = cachedUntilImport<[Batch], Order<PrestigeRank> | null>(
+    () => ['catalogue'],
+    async (context, batch) => {
+        const name = PRESTIGE_RANKINGS[batch];
+        const edition = prestigeEdition(await listRanksOfRanking(context.db, name));
+        if (!edition) {
+            return null;
+        }
+        for (const {row} of (await loadCatalogue(context)).institutions.values()) {
+            const ofParent = edition.ranks.get(row.parentId ?? '');
+            if (ofParent && !edition.ranks.has(row.id)) {
+                edition.ranks.set(row.id, ofParent);
+            }
+        }
+        return {name, ...edition};
+    },
+);
+
+export interface CityRank {
+    rank: number;
+    tier: string | null;
+}
+
+/** By city, spelled as an institution's is, from the newest edition. */
+export const loadCityOrder = cachedWithCatalogue(async ({db}): Promise<Order<CityRank> | null> => {
+    const rows = await listCityRanks(db);
+    const [newest] = rows.sort((a, b) => b.year - a.year || a.ranking.localeCompare(b.ranking));
+    if (!newest) {
+        return null;
+    }
+    const {ranking: name, year} = newest;
+    const edition = rows.filter(row => row.ranking === name && row.year === year);
+    return {name, year, ranks: new Map(edition.map(({city, rank, tier}) => [city, {rank, tier}]))};
+});
