@@ -12,6 +12,7 @@ const preference = (chance: Chance, kinship: Kinship): number[] => {
     const {base, key} = readProgramName(chance.programName ?? '');
     return [
         ELIGIBILITY_ORDER[chance.eligibility],
+        Number(chance.label !== null),
         Number(kinship === 'related'),
         -chance.latest.year,
         Number(kinship === 'category'),

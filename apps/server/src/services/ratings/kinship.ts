@@ -1,4 +1,5 @@
 import type {DisciplineName} from '@college-advisor/contract/grades';
+import {memoise} from '@college-advisor/core/names/memoise';
 import type {KinshipOf} from '@college-advisor/core/ratings/subject-line';
 import {loadCatalogue} from '../catalogue';
 import type {Context} from '../context';
@@ -10,7 +11,7 @@ export const disciplineKinship = async (
     discipline: DisciplineName,
 ): Promise<KinshipOf> => {
     const {disciplinesOf} = await loadGrades(context);
-    return name => {
+    return memoise(name => {
         if (name !== discipline.name && !disciplinesOf({name}).includes(discipline.code)) {
             return null;
         }
@@ -18,7 +19,7 @@ export const disciplineKinship = async (
             return 'category';
         }
         return name.startsWith(discipline.name) ? 'same' : 'related';
-    };
+    });
 };
 
 /** A table of one program counts that program and its category, and no sibling. */

@@ -21,17 +21,19 @@ export const openReach = async (
 ) => {
     requireVip(caller, '在榜单上查看录取机会');
     const forecast = await openForecast(context, caller, batchOf(institutions));
-    const {batch, standing, sample, yearsUsed, notices} = forecast;
+    const programAt = (institutionId: string, kinship: KinshipOf) =>
+        subjectLine(
+            forecast.chancesAt(institutionId, 'programs', name => kinship(name) !== null),
+            kinship,
+        );
     const at = (institutionId: string): RowReach | null => {
-        const program =
-            kinshipOf && subjectLine(forecast.chancesAt(institutionId, 'program'), kinshipOf);
+        const program = kinshipOf && programAt(institutionId, kinshipOf);
         if (program) {
             return {basis: 'program', chance: program};
         }
-        const chance = forecast
-            .chancesAt(institutionId, 'institution')
-            .find(({admissionType}) => admissionType === 'ordinary');
-        return chance ? {basis: kinshipOf ? 'ceiling' : 'institution', chance} : null;
+        const chance = forecast.institution(institutionId);
+        return chance && {basis: kinshipOf ? 'ceiling' : 'institution', chance};
     };
-    return {summary: {batch, standing, sample, yearsUsed, notices}, at};
+    const basis = forecast.basisOf(kinshipOf ? 'programs' : 'institutions');
+    return {summary: {batch: forecast.batch, ...basis}, at};
 };
