@@ -1,35 +1,27 @@
 import {z} from 'zod';
-import {batchSchema, strategySchema, tierSchema} from './enums';
+import {chanceDetailSchema} from './chance';
+import {batchSchema, strategySchema} from './enums';
 import {MAX_SLOTS, slotListSchema} from './evaluation';
-import {electiveFitSchema, namedProgramSchema, namedSlotSchema} from './evaluation-report';
+import {namedSlotSchema} from './evaluation-report';
 import {idSchema} from './inputs';
-import {institutionFiltersSchema} from './institution-traits';
+import {resultFiltersSchema} from './prediction';
 
 export const slotOptionsQuerySchema = z.object({batch: batchSchema, institutionId: idSchema});
 export type SlotOptionsQuery = z.infer<typeof slotOptionsQuerySchema>;
 
-const optionSchema = z.object({
-    electiveFit: electiveFitSchema,
-    /** The published or usual elective requirement. */
-    requirement: z.string().nullable(),
-    /** Such as 中外合作; null for ordinary admission. */
-    specialType: z.string().nullable(),
-    /** Null when unknown, and for anyone without VIP. */
-    probability: z.number().nullable(),
-    tier: tierSchema.nullable(),
-    latestYear: z.number().int().nullable(),
-});
+/** `probability` and `tier` are null for anyone without VIP. */
+const optionSchema = chanceDetailSchema
+    .pick({label: true, stage: true, eligibility: true, probability: true, tier: true})
+    .extend({code: z.string(), name: z.string(), lastYear: z.number().int()});
+export type SlotOption = z.infer<typeof optionSchema>;
 
 /** What an institution has admitted to in the student's province, track and batch. */
 export const slotOptionsSchema = z.object({
     sample: z.boolean(),
-    groups: z.array(optionSchema.extend({code: z.string()})),
-    programs: z.array(
-        optionSchema.extend({...namedProgramSchema.shape, groupCode: z.string().nullable()}),
-    ),
+    groups: z.array(optionSchema),
+    programs: z.array(optionSchema.extend({groupCode: z.string().nullable()})),
 });
 export type SlotOptions = z.infer<typeof slotOptionsSchema>;
-export type SlotOption = z.infer<typeof optionSchema>;
 
 export const proposalRequestSchema = z.object({
     batch: batchSchema,
@@ -38,7 +30,7 @@ export const proposalRequestSchema = z.object({
     /** Kept, in their order; the proposal fills the rest. */
     slots: slotListSchema.default([]),
     strategy: strategySchema.default('balanced'),
-    filters: institutionFiltersSchema.default({}),
+    filters: resultFiltersSchema.default({}),
 });
 export type ProposalRequest = z.infer<typeof proposalRequestSchema>;
 

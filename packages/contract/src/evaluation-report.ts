@@ -1,6 +1,8 @@
 import {z} from 'zod';
+import {cutOffSchema, noticeSchema} from './chance';
 import {batchSchema, scoreModeSchema, subjectSchema, tierSchema, trackSchema} from './enums';
 import {slotInputSchema} from './evaluation';
+import {eligibilitySchema} from './line-traits';
 import {provinceSchema} from './provinces';
 
 /**
@@ -11,16 +13,6 @@ export const REPORT_FORMAT = 1;
 
 const chance = z.number().min(0).max(1);
 
-export const electiveFitSchema = z.enum(['eligible', 'unchecked', 'likelyMismatch', 'ineligible']);
-export type ElectiveFit = z.infer<typeof electiveFitSchema>;
-
-const cutOffSchema = z.object({
-    year: z.number().int(),
-    minScore: z.number().nullable(),
-    minRank: z.number().nullable(),
-});
-export type PastCutOff = z.infer<typeof cutOffSchema>;
-
 const oddsSchema = z.object({
     /** Null when unknown, and for a choice that the student cannot file. */
     probability: chance.nullable(),
@@ -28,6 +20,8 @@ const oddsSchema = z.object({
     /** Newest first. */
     history: z.array(cutOffSchema),
     insufficientData: z.boolean(),
+    /** Such as 中外合作; null for plain ordinary admission. */
+    label: z.string().nullable(),
 });
 
 export const namedProgramSchema = z.object({code: z.string(), name: z.string()});
@@ -43,7 +37,7 @@ export type ProgramTerms = z.infer<typeof programTermsSchema>;
 
 const programReportSchema = oddsSchema.extend({
     ...programTermsSchema.shape,
-    electiveFit: electiveFitSchema,
+    eligibility: eligibilitySchema,
 });
 export type ProgramReport = z.infer<typeof programReportSchema>;
 
@@ -95,6 +89,8 @@ const studentSchema = z.object({
     examYear: z.number().int(),
     score: z.number().nullable(),
     rank: z.number().nullable(),
+    /** The score is above the table's first row, so the rank reads "top N". */
+    topBand: z.boolean(),
     /** The year of the table that the rank belongs to. */
     rankYear: z.number().int().nullable(),
 });
@@ -127,7 +123,7 @@ export const evaluationSchema = evaluationDigestSchema.extend({
     formatVersion: z.literal(REPORT_FORMAT),
     dataVersion: z.string(),
     yearsUsed: z.array(z.number().int()),
-    notices: z.array(z.string()),
+    notices: z.array(noticeSchema),
     /** How many choices the province's official form held. */
     officialChoices: z.number().int(),
     /** The drift was borrowed from the published back-test, not fitted on this province. */

@@ -14,10 +14,10 @@ export const groupCodeSchema = lineOfText(60);
 export const titleSchema = lineOfText(MAX_TITLE_LENGTH).min(1, '请输入名称');
 
 export const slotInputSchema = z.object({
-    institutionId: z.string({error: '请选择院校'}).pipe(idSchema),
+    institutionId: idSchema,
     /** As `/predict` gave them, in order of preference. */
     programCodes: z
-        .array(lineOfText(500).min(1))
+        .array(idSchema)
         .max(MAX_PROGRAMS_PER_SLOT, '一个志愿里的专业太多了')
         .default([]),
     groupCode: groupCodeSchema.nullish(),
@@ -27,7 +27,7 @@ export const slotInputSchema = z.object({
 export type SlotInput = z.infer<typeof slotInputSchema>;
 
 export const slotListSchema = z
-    .array(slotInputSchema, {error: '请至少填写 1 个志愿'})
+    .array(slotInputSchema)
     .max(MAX_SLOTS, `一次最多评估 ${MAX_SLOTS} 个志愿`);
 
 export const evaluationRequestSchema = z.object({

@@ -1,0 +1,31 @@
+import type {Advice, Evaluation} from '@college-advisor/contract/evaluation-report';
+import {formatOverall} from '@college-advisor/contract/probability-text';
+import {nameSlots, type ListFacts} from './advice/rule';
+
+type Summary = Pick<Evaluation, 'verdict' | 'headline' | 'summary'>;
+
+const likeliestLanding = ({slots}: ListFacts): string => {
+    const [top] = [...slots].sort((a, b) => (b.landingChance ?? 0) - (a.landingChance ?? 0));
+    return top?.landingChance
+        ? `各志愿中，最可能投进${nameSlots([top])}，机会为 ${formatOverall(top.landingChance)}。`
+        : '';
+};
+
+/** Leads with the most serious advice, and reassures only when there is none to worry about. */
+export const summarise = (list: ListFacts, advice: readonly Advice[]): Summary => {
+    const [worst] = advice;
+    if (worst && worst.severity !== 'info') {
+        const nothingKnown = list.missChance === null && worst.severity !== 'danger';
+        return {
+            verdict: nothingKnown ? 'unknown' : worst.severity,
+            headline: nothingKnown ? '还算不出整体概率' : worst.title,
+            summary: `${worst.title}。${worst.message}${likeliestLanding(list)}`,
+        };
+    }
+    const safeties = list.slots.filter(slot => slot.realSafety);
+    return {
+        verdict: 'sound',
+        headline: '有保底，没有发现明显风险',
+        summary: `${nameSlots(safeties)}可以保底。${likeliestLanding(list)}`,
+    };
+};
