@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {cutOffSchema} from './chance';
 import {keywordSchema, listOf, manyOf, pagingSchema} from './inputs';
 import {institutionFiltersSchema, institutionSummarySchema} from './institution-traits';
 import {provinceSchema} from './provinces';
@@ -45,7 +46,13 @@ export const institutionRowSchema = institutionSummarySchema.extend({
 });
 export type InstitutionRow = z.infer<typeof institutionRowSchema>;
 
-export const institutionListSchema = listOf(institutionRowSchema);
+export const searchRowSchema = institutionRowSchema.extend({
+    /** The latest ordinary line in the caller's province and track. */
+    line: cutOffSchema.nullable(),
+});
+export type SearchRow = z.infer<typeof searchRowSchema>;
+
+export const institutionListSchema = listOf(searchRowSchema).extend({sample: z.boolean()});
 export type InstitutionList = z.infer<typeof institutionListSchema>;
 
 export const citiesQuerySchema = z.object({provinces: manyOf(provinceSchema).optional()});

@@ -19,7 +19,7 @@ export const institutionRoutes: Routes = (api, context) => {
     api.get(
         '/institutions',
         {schema: {querystring: institutionSearchSchema, response: {200: institutionListSchema}}},
-        ({query}) => searchInstitutions(context, query),
+        ({caller, query}) => searchInstitutions(context, caller, query),
     );
     api.get(
         '/institutions/cities',

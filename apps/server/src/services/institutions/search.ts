@@ -4,8 +4,11 @@ import type {
     InstitutionSearch,
 } from '@college-advisor/contract/institution-search';
 import {foldForSearch, keywordMatcher} from '@college-advisor/core/institution-filter';
+import type {Caller} from '../accounts/caller';
+import {readProfile, requireProfile} from '../accounts/profile';
 import type {Context} from '../context';
 import {loadDirectory, type DirectoryEntry} from './directory';
+import {loadLatestLines} from './latest-lines';
 import {findInstitutions, nameReasons} from './name-search';
 
 const alumniNamed = ({alumni}: DirectoryEntry, alumnus?: string): string[] =>
@@ -31,13 +34,30 @@ const reasonsFor = (entry: DirectoryEntry, {keyword, alumnus}: InstitutionSearch
 
 export const searchInstitutions = async (
     context: Context,
+    caller: Caller,
     query: InstitutionSearch,
 ): Promise<InstitutionList> => {
-    const directory = await loadDirectory(context);
-    const found = findInstitutions(directory.values(), query).filter(extraMatcher(query));
-    const {items, total} = pageOf(found, query);
+    const {minScore = 0, maxScore = Infinity} = query;
+    const byScore = query.minScore !== undefined || query.maxScore !== undefined;
+    const profile = await (byScore
+        ? requireProfile(context, caller)
+        : readProfile(context, caller.userId));
+    const lines = profile && (await loadLatestLines(context, profile));
+    const inRange = ({summary}: DirectoryEntry) => {
+        const score = lines?.lineOf(summary)?.minScore ?? null;
+        return score !== null && score >= minScore && score <= maxScore;
+    };
+    const found = findInstitutions((await loadDirectory(context)).values(), query).filter(
+        extraMatcher(query),
+    );
+    const {items, total} = pageOf(byScore ? found.filter(inRange) : found, query);
     return {
-        items: items.map(entry => ({...entry.summary, reasons: reasonsFor(entry, query)})),
+        items: items.map(entry => ({
+            ...entry.summary,
+            reasons: reasonsFor(entry, query),
+            line: lines?.lineOf(entry.summary) ?? null,
+        })),
         total,
+        sample: lines?.sample ?? false,
     };
 };
