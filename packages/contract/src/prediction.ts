@@ -106,11 +106,13 @@ export const analysisSchema = basisSchema.extend({
     batch: batchSchema,
     /** σ as a share of the cut-off rank. */
     spread: z.number(),
+    /** The year in which equivalent ranks are stated. Null when they are the published ranks. */
+    restatedTo: z.number().nullable(),
     /** Null when the institution has no record in the student's province, track and batch. */
     line: chanceDetailSchema.nullable(),
     /** The institution's and its groups' lines, of every admission type. */
     lines: z.array(chanceSchema),
-    /** Likeliest first. */
+    /** Ordinary, current programs come first, the likeliest at the top. */
     programs: z.array(chanceSchema),
 });
 export type Analysis = z.infer<typeof analysisSchema>;

@@ -5,9 +5,12 @@ import {
     batchLinesSchema,
     scoreRankQuerySchema,
     scoreRanksSchema,
+    scoreTrendQuerySchema,
+    scoreTrendSchema,
 } from '@college-advisor/contract/figures';
 import {showAdmissionRecords} from '../services/figures/admission-records';
 import {showBatchLines, showScoreRanks} from '../services/figures/score-tables';
+import {showScoreTrend} from '../services/figures/score-trend';
 import type {Routes} from './api';
 
 export const figureRoutes: Routes = (api, context) => {
@@ -30,5 +33,10 @@ export const figureRoutes: Routes = (api, context) => {
             },
         },
         ({caller, query}) => showAdmissionRecords(context, caller, query),
+    );
+    api.get(
+        '/score-trend',
+        {schema: {querystring: scoreTrendQuerySchema, response: {200: scoreTrendSchema}}},
+        ({query}) => showScoreTrend(context, query),
     );
 };

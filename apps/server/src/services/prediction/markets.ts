@@ -1,0 +1,88 @@
+import type {ControlLine} from '@college-advisor/contract/chance';
+import {BATCHES, type Batch, type Track} from '@college-advisor/contract/enums';
+import {TRACK_LINEAGE, type ProvinceCode} from '@college-advisor/contract/provinces';
+import {readBatchLine} from '@college-advisor/core/names/batch';
+import type {Market} from '@college-advisor/core/prediction/market';
+import {hasMoreLinesThan} from '../../repositories/admission-records';
+import {listBatchLines} from '../../repositories/figures';
+import {loadCatalogue, type Catalogue} from '../catalogue';
+import {examYear, type Context} from '../context';
+import {cachedUntilImport, dataVersion} from '../data-cache';
+import {figureSource, type FigureSource} from '../figure-source';
+import {buildApart} from './build-apart';
+import {computeMarket, type MarketRequest} from './compute-market';
+import {loadOrdering, type Ordering} from './ordering';
+import {loadProgramFinder, type ProgramFinder} from './program-finder';
+
+/** So few lines build sooner than a process starts. */
+const INLINE_LINES = 2_000;
+
+/** One province, track and batch, with all that turns its rows into replies. */
+export interface OpenMarket {
+    market: Market;
+    batch: Batch;
+    sample: boolean;
+    version: string;
+    catalogue: Catalogue;
+    findProgram: ProgramFinder;
+    ordering: Ordering;
+    /** The batch's control lines of the latest year that has any, highest first. */
+    controlLines: ControlLine[];
+}
+
+const build = async (context: Context, {db, sample}: FigureSource, request: MarketRequest) => {
+    const reachable = !sample && context.settings.database.kind !== 'memory';
+    return reachable && (await hasMoreLinesThan(db, request.province, INLINE_LINES))
+        ? buildApart(context, request)
+        : computeMarket(db, request);
+};
+
+const cachedMarket = cachedUntilImport(
+    (province: ProvinceCode, _track: Track, _year: number, _figures: 'sample' | 'real') => [
+        province,
+        'catalogue',
+    ],
+    async (context, province, track, year) => {
+        const version = await dataVersion(context, [province, 'catalogue']);
+        const source = await figureSource(context, province);
+        const catalogue = await loadCatalogue(context);
+        const market = await build(context, source, {
+            province,
+            track,
+            examYear: year,
+            programs: [...catalogue.programs.values()].map(({name, level}) => ({name, level})),
+            institutions: [...catalogue.institutions].map(([id, {row}]) => ({
+                id,
+                level: row.level,
+            })),
+        });
+        const published = await listBatchLines(source.db, {province, tracks: TRACK_LINEAGE[track]});
+        const open = async (batch: Batch): Promise<OpenMarket> => ({
+            market,
+            batch,
+            sample: source.sample,
+            version,
+            catalogue,
+            findProgram: await loadProgramFinder(context, batch),
+            ordering: await loadOrdering(context, catalogue, batch),
+            controlLines: published.filter(
+                line =>
+                    line.year === market.batches[batch].batchLine?.year &&
+                    readBatchLine(line.batchName).batch === batch,
+            ),
+        });
+        return Promise.all(BATCHES.map(open));
+    },
+);
+
+/** Built on first use and after each import that touches the province or the catalogue. */
+export const loadMarket = async (
+    context: Context,
+    {province, track}: {province: ProvinceCode; track: Track},
+    batch: Batch,
+): Promise<OpenMarket> => {
+    // Another province's import retires this one's sample figures without changing its version.
+    const figures = (await figureSource(context, province)).sample ? 'sample' : 'real';
+    const batches = await cachedMarket(context, province, track, examYear(context), figures);
+    return batches[BATCHES.indexOf(batch)]!;
+};

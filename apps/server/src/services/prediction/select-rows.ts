@@ -1,0 +1,61 @@
+import type {ResultFilters, ResultView} from '@college-advisor/contract/prediction';
+import {
+    foldForSearch,
+    institutionMatcher,
+    keywordMatcher,
+} from '@college-advisor/core/institution-filter';
+import {checkElectives} from '@college-advisor/core/names/electives';
+import {memoise} from '@college-advisor/core/names/memoise';
+import {rowsOf} from '@college-advisor/core/prediction/histories';
+import {keepWhere, selectAll, type Selection} from '@college-advisor/core/results/selection';
+import type {Applicant} from './chances';
+import {tableOf} from './line-keys';
+
+const folded = memoise(foldForSearch);
+
+export const isSet = (filter: string | unknown[] | undefined): boolean => Boolean(filter?.length);
+
+/** The rows of a view that pass the filters. Programs that the electives rule out are dropped. */
+export const selectRows = (
+    applicant: Applicant,
+    view: ResultView,
+    filters: ResultFilters,
+): Selection => {
+    const {open, subjects} = applicant;
+    const {admissionTypes = [], stage, program, ...ofInstitutions} = filters;
+    const table = tableOf(open, view);
+    const selection = selectAll(table);
+    keepWhere(
+        selection,
+        table,
+        'type',
+        type => type === 'ordinary' || admissionTypes.includes(type),
+    );
+    if (stage) {
+        // Many tables do not say which of the two batches a line is in; those lines stay.
+        keepWhere(selection, table, 'stage', own => own === null || own === stage);
+    }
+    if (Object.values(ofInstitutions).some(isSet)) {
+        const matches = institutionMatcher(ofInstitutions);
+        keepWhere(selection, table, 'institutionId', id => {
+            const institution = open.catalogue.institutions.get(id);
+            return institution !== undefined && matches(institution);
+        });
+    }
+    if (view === 'programs' && subjects.length > 0) {
+        const allowed = (text: string | null) =>
+            checkElectives(text, null, subjects) !== 'ineligible';
+        keepWhere(selection, table, 'electives', allowed);
+    }
+    if (program && view === 'programs') {
+        const matches = keywordMatcher(program);
+        keepWhere(selection, table, 'name', name => matches(folded(name ?? '')));
+    } else if (program) {
+        const offered = selectRows(applicant, 'programs', {admissionTypes, program});
+        const programs = tableOf(open, 'programs');
+        keepWhere(selection, table, 'institutionId', id =>
+            rowsOf(programs, id).some(row => offered[row]),
+        );
+    }
+    return selection;
+};
