@@ -3,7 +3,7 @@ import type {Figures} from './figures';
 import {forecast} from './forecast';
 import type {BatchMarket, Market} from './market';
 import {packHistories} from './pack-histories';
-import {batchLineOf, latestSeason} from './seasons';
+import {batchLineOf, latestSeason, latestTableYear} from './seasons';
 import {PUBLISHED_DRIFT} from './shared-drift';
 
 const batchMarket = (archive: Archive, examYear: number): BatchMarket => {
@@ -25,7 +25,7 @@ const batchMarket = (archive: Archive, examYear: number): BatchMarket => {
 export const buildMarket = (input: Figures & {examYear: number}): Market => {
     const {province, examYear} = input;
     const {bachelor, junior} = readArchives(input);
-    const year = latestSeason(bachelor.seasons, examYear, season => season.table !== null);
+    const year = latestTableYear(bachelor.seasons, examYear);
     return {
         province,
         examYear,

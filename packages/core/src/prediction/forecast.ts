@@ -1,34 +1,72 @@
-import type {Archive, YearCuts} from './archive';
-import type {Kind} from './cut';
+import type {Archive} from './archive';
+import type {Cut, Kind} from './cut';
 import {YEAR_WEIGHTS} from './formula';
 import {joinYears, type Series} from './join-years';
+import {carryForward, measureSteps, type Joined} from './market-drift';
+import {outlook} from './outlook';
+import {measureOwnDrift} from './own-drift';
+import {latestTableYear} from './seasons';
 
 export interface RestatedSeries extends Series {
     /** The equivalent rank for each of `cuts`, or 0 where that year has no rank. */
     equivalents: number[];
 }
 
-export interface Forecast extends Record<Kind, {years: YearCuts[]; series: RestatedSeries[]}> {
+export interface Restated extends Joined {
+    series: RestatedSeries[];
+}
+
+export interface Forecast extends Record<Kind, Restated> {
     /** The year whose ranks the equivalents are stated in. Null when nothing was restated. */
     restatedTo: number | null;
 }
 
+type Restate = (head: Cut, year: number, rank: number) => number;
+
+/** Market drift as measured, then the line's own drift, then the outlook for the table's year. */
+const restater = (archive: Archive, programs: Joined, institutions: Joined, examYear: number) => {
+    const steps = measureSteps([programs, institutions]);
+    if (steps.length === 0) {
+        return null;
+    }
+    const tableYear = latestTableYear(archive.seasons, examYear) ?? 0;
+    const toYear = Math.max(tableYear, institutions.years[0]!.year);
+    const ownDrift = measureOwnDrift(programs, steps);
+    const outlooks = new Map(
+        archive.institutions.map(from => [from.year, outlook(archive, steps, from, toYear)]),
+    );
+    const restate: Restate = (head, year, rank) => {
+        const carried = carryForward(steps, year, Math.log(rank));
+        const logRank = carried.logRank + ownDrift(head, year);
+        return Math.max(1, Math.round(Math.exp(logRank + outlooks.get(carried.year)!(logRank))));
+    };
+    return {restate, toYear};
+};
+
 /** What is known of each line before an exam year's admissions: the only way to a probability. */
 export const forecast = (archive: Archive, examYear: number): Forecast => {
-    const of = (kind: Kind) => {
-        const years = archive[kind]
-            .filter(({year}) => year < examYear)
-            .slice(0, YEAR_WEIGHTS.length);
-        const series = joinYears(kind, years).map(one => ({
-            ...one,
-            equivalents: one.cuts.map(cut => cut?.rank ?? 0),
-        }));
-        return {years, series};
+    const join = (kind: Kind): Joined => {
+        const earlier = archive[kind].filter(({year}) => year < examYear);
+        const years = earlier.slice(0, YEAR_WEIGHTS.length);
+        return {years, series: joinYears(kind, years)};
     };
+    const programs = join('programs');
+    const institutions = join('institutions');
+    const model = restater(archive, programs, institutions, examYear);
+    const restated = ({years, series}: Joined): Restated => ({
+        years,
+        series: series.map(({head, cuts}) => ({
+            head,
+            cuts,
+            equivalents: cuts.map((cut, age) =>
+                cut?.rank ? (model?.restate(head, years[age]!.year, cut.rank) ?? cut.rank) : 0,
+            ),
+        })),
+    });
     return {
-        programs: of('programs'),
-        institutions: of('institutions'),
-        groups: of('groups'),
-        restatedTo: null,
+        programs: restated(programs),
+        institutions: restated(institutions),
+        groups: restated(join('groups')),
+        restatedTo: model?.toYear ?? null,
     };
 };

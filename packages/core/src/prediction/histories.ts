@@ -1,7 +1,7 @@
 import type {ScoreMode, Track} from '@college-advisor/contract/enums';
 import type {Cut} from './cut';
 import {probability, YEAR_WEIGHTS} from './formula';
-import {ORIGINS, TEXT_FIELDS, type Histories, type TextField} from './market';
+import {ORIGINS, type Histories, type TextField} from './market';
 import {BOUNDED_TIERS} from './tiers';
 
 export interface HistoryYear {
@@ -63,55 +63,71 @@ export const tierIndexAt = (histories: Histories, row: number, rank: number, mod
 
 /** Whether the row has cut inside the table's "top N" band, where only an exact rank can tell. */
 export const cutsInsideBand = (histories: Histories, row: number, bandRank: number): boolean =>
-    histories.equivalentRank
-        .subarray(row * YEAR_WEIGHTS.length, (row + 1) * YEAR_WEIGHTS.length)
-        .some(rank => rank > 0 && rank <= bandRank);
+    YEAR_WEIGHTS.some((_, age) => {
+        const rank = histories.equivalentRank[row * YEAR_WEIGHTS.length + age]!;
+        return rank > 0 && rank <= bandRank;
+    });
 
 const yearsAt = (histories: Histories, row: number): HistoryYear[] => {
     const start = row * YEAR_WEIGHTS.length;
-    const weights = YEAR_WEIGHTS.map((weight, age) => (histories.rank[start + age] ? weight : 0));
-    const total = weights.reduce<number>((sum, weight) => sum + weight, 0);
-    return histories.years.flatMap((year, age) => {
+    const weightOf = (age: number) => (histories.rank[start + age] ? YEAR_WEIGHTS[age]! : 0);
+    const total = histories.years.reduce((sum, _, age) => sum + weightOf(age), 0);
+    const years: HistoryYear[] = [];
+    histories.years.forEach((year, age) => {
         const cell = start + age;
         const origin = ORIGINS[histories.origin[cell]!];
         const score = histories.score[cell] || null;
         const batchLine = histories.batchLine[cell] || null;
-        return origin
-            ? {
-                  year,
-                  track: histories.tracks[age]!,
-                  score,
-                  averageScore: histories.averageScore[cell] || null,
-                  rank: histories.rank[cell] || null,
-                  equivalentRank: histories.equivalentRank[cell] || null,
-                  batchLine,
-                  margin: score && batchLine && score - batchLine,
-                  // Rounded so that 0.4 does not read 0.4000000000000001.
-                  weight: total && Math.round((weights[age]! / total) * 1e12) / 1e12,
-                  ...origin,
-              }
-            : [];
+        if (origin) {
+            years.push({
+                year,
+                track: histories.tracks[age]!,
+                score,
+                averageScore: histories.averageScore[cell] || null,
+                rank: histories.rank[cell] || null,
+                rankFromScore: origin.rankFromScore,
+                equivalentRank: histories.equivalentRank[cell] || null,
+                batchLine,
+                margin: score && batchLine && score - batchLine,
+                // Rounded so that 0.4 does not read 0.4000000000000001.
+                weight: total && Math.round((weightOf(age) / total) * 1e12) / 1e12,
+                derived: origin.derived,
+            });
+        }
     });
+    return years;
 };
 
-const swings = (ranks: readonly number[]): boolean =>
-    ranks.slice(1).some((rank, at) => Math.abs(Math.log(rank / ranks[at]!)) >= Math.log(SWING));
+const swings = (ranked: readonly HistoryYear[]): boolean =>
+    ranked.some(({equivalentRank}, at) => {
+        const ratio = equivalentRank! / (ranked[at + 1]?.equivalentRank ?? equivalentRank!);
+        return Math.max(ratio, 1 / ratio) >= SWING;
+    });
 
+/** Runs for every row of every reply, so it is written out field by field. */
 export const historyAt = (histories: Histories, row: number): History => {
-    const texts = TEXT_FIELDS.map(field => [field, textAt(histories, field, row)]);
     const years = yearsAt(histories, row);
-    const ranks = years.flatMap(year => year.equivalentRank ?? []);
+    const ranked = years.filter(year => year.rank !== null);
     const margin = years.find(year => year.margin !== null)?.margin ?? null;
     return {
-        ...(Object.fromEntries(texts) as Pick<Cut, TextField>),
+        institutionId: textAt(histories, 'institutionId', row),
+        key: textAt(histories, 'key', row),
+        name: textAt(histories, 'name', row),
+        baseName: textAt(histories, 'baseName', row),
+        groupCode: textAt(histories, 'groupCode', row),
+        type: textAt(histories, 'type', row),
+        label: textAt(histories, 'label', row),
+        stage: textAt(histories, 'stage', row),
+        electives: textAt(histories, 'electives', row),
+        notes: textAt(histories, 'notes', row),
         planCount: histories.planCount[row] || null,
         tuition: histories.tuition[row] || null,
         averageRank: histories.averageRank[row] || null,
         years,
         derived: years.some(year => year.derived),
         onTheLine: margin !== null && margin <= 0,
-        volatile: swings(ranks),
+        volatile: swings(ranked),
         absentFromLatest: years[0]?.year !== histories.years[0],
-        insufficientData: (ranks.length || years.length) < 2,
+        insufficientData: (ranked.length || years.length) < 2,
     };
 };

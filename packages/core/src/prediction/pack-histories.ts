@@ -1,6 +1,6 @@
 import {SCORE_MODES} from '@college-advisor/contract/enums';
 import type {YearCuts} from './archive';
-import type {RestatedSeries} from './forecast';
+import type {Restated, RestatedSeries} from './forecast';
 import {YEAR_WEIGHTS} from './formula';
 import {ORIGINS, TEXT_FIELDS, type Histories} from './market';
 import {BOUNDED_TIERS, tierBoundaries} from './tiers';
@@ -69,10 +69,7 @@ const packRanks = (histories: Histories, row: number, {cuts, equivalents}: Resta
 };
 
 /** `series` must hold each institution's lines together. */
-export const packHistories = (
-    {years, series}: {years: readonly YearCuts[]; series: readonly RestatedSeries[]},
-    examYear: number,
-): Histories => {
+export const packHistories = ({years, series}: Restated, examYear: number): Histories => {
     const histories = emptyHistories(series.length, years, examYear);
     const pool = new Map<string | null, number>([[null, 0]]);
     series.forEach((line, row) => {

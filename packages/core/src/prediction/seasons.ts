@@ -3,7 +3,7 @@ import type {Stage} from '@college-advisor/contract/line-traits';
 import {groupBy} from '../collections';
 import {readBatchLine, type BatchLineReading} from '../names/batch';
 import type {Figures} from './figures';
-import {scoreTable, type ScoreTable} from './score-table';
+import {rankAt, scoreTable, type ScoreTable} from './score-table';
 
 /** What a province publishes with the scores, before anyone files. */
 export interface Season {
@@ -39,22 +39,32 @@ export const readSeasons = ({scoreRanks, batchLines}: Figures): Seasons => {
     return new Map([...tables.keys(), ...lines.keys()].map(year => [year, seasonOf(year)]));
 };
 
-/** The lowest control line that fits a batch and, where known, a stage and a candidate class. */
+/**
+ * The lowest control line that fits a batch and, where known, a stage and a candidate class. A
+ * 一批 line is no floor for the batch as a whole, so it answers only for its own stage.
+ */
 export const batchLineOf = (
     season: Season | undefined,
     batch: Batch,
     stage: Stage | null = null,
     candidateClass: string | null = null,
 ): number | null => {
-    const agree = (a: string | null, b: string | null) => a === null || b === null || a === b;
     let lowest: number | null = null;
     for (const line of season?.batchLines ?? []) {
-        const fits = agree(line.stage, stage) && agree(line.candidateClass, candidateClass);
-        if (line.batch === batch && fits) {
+        const fitsStage = line.stage === null || line.stage === (stage ?? 'second');
+        const fitsClass =
+            !candidateClass || (line.candidateClass ?? candidateClass) === candidateClass;
+        if (line.batch === batch && fitsStage && fitsClass) {
             lowest = Math.min(lowest ?? Infinity, line.score);
         }
     }
     return lowest;
+};
+
+/** How many students reached the bachelor line. */
+export const bachelorCount = (season: Season | undefined): number | null => {
+    const line = batchLineOf(season, 'bachelor');
+    return season?.table && line !== null ? rankAt(season.table, line) : null;
 };
 
 /** The latest year, up to the exam year, whose season has what `has` asks for. */
@@ -66,3 +76,6 @@ export const latestSeason = (
     const years = [...seasons].filter(([year, season]) => year <= examYear && has(season));
     return years.length > 0 ? Math.max(...years.map(([year]) => year)) : null;
 };
+
+export const latestTableYear = (seasons: Seasons, examYear: number): number | null =>
+    latestSeason(seasons, examYear, season => season.table !== null);
