@@ -4,6 +4,7 @@ import {disciplineGradeSchema, disciplineNameSchema} from './grades';
 /** An institution's place in one edition of one ranking. */
 export const institutionRankingSchema = z.object({
     name: z.string(),
+    shortName: z.string(),
     year: z.number().int(),
     /** As published: `12`, `=47`, `201-250`, `财1`. */
     rank: z.string(),

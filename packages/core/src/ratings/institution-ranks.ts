@@ -2,7 +2,7 @@ import type {InstitutionRanking} from '@college-advisor/contract/ratings';
 import {groupBy} from '../collections';
 import {isOnNationalScale} from './prestige';
 import {parseRank, sortByRank, type Ranked} from './published-rank';
-import {compareRankings, compareScopes} from './publishers';
+import {compareRankings, compareScopes, publisherProfile} from './publishers';
 
 interface Listing extends Ranked {
     ranking: string;
@@ -15,6 +15,7 @@ const describe = ({ranking, year, scope, rank, overallRank}: Listing): Instituti
     const addsMeaning = isOnNationalScale(scope) && (span?.prefix || overallRank !== span?.from);
     return {
         name: ranking,
+        shortName: publisherProfile(ranking).shortName,
         year,
         rank,
         scope,

@@ -1,0 +1,59 @@
+import {countGrades, roundName} from '@college-advisor/contract/grades';
+import type {InstitutionRatings} from '@college-advisor/contract/ratings';
+import {useState} from 'react';
+import {useAppNavigation} from '../../../app/hooks';
+import {Button} from '../Button';
+import {Card} from '../Card';
+import {Text} from '../Text';
+import {Footnote} from './Footnote';
+import {evaluatedAsText, PARTIAL_GRADES} from './grade-text';
+import {GradeChart} from './GradeChart';
+import {GradeGroups} from './GradeGroups';
+
+const FOLDED = 8;
+
+export const GradesSection = ({ratings}: {ratings: InstitutionRatings}) => {
+    const {disciplineEvaluations: grades, partialGrades} = ratings;
+    const navigation = useAppNavigation();
+    const [unfolded, setUnfolded] = useState(false);
+    if (grades.length === 0) {
+        return (
+            <Card title="学科评估">
+                <Text color="secondary">
+                    {partialGrades
+                        ? PARTIAL_GRADES
+                        : '评估结果里没有这所院校。评估面向研究生学科、自愿参加，没有等级不代表办得不好。'}
+                </Text>
+            </Card>
+        );
+    }
+    const rounds = [...new Set(grades.map(({round}) => roundName(round)))].join('、');
+    const remarks = [...new Set(grades.flatMap(grade => evaluatedAsText(grade) ?? []))];
+    const items = (unfolded ? grades : grades.slice(0, FOLDED)).map(
+        ({grade, discipline, disciplineCode: code}) => ({
+            grade,
+            label: discipline,
+            onPress: () => navigation.push('Discipline', {code}),
+        }),
+    );
+
+    return (
+        <Card title="学科评估">
+            <Text>{`教育部${rounds}，${partialGrades ? '已收录' : '上榜'} ${grades.length} 个学科`}</Text>
+            <GradeChart distribution={countGrades(grades)} unit="个" />
+            <GradeGroups items={items} />
+            {grades.length > FOLDED && (
+                <Button
+                    compact
+                    variant="secondary"
+                    label={unfolded ? '收起' : `展开全部 ${grades.length} 个学科`}
+                    onPress={() => setUnfolded(!unfolded)}
+                />
+            )}
+            <Footnote>
+                {remarks.length > 0 && `含${remarks.join('、')}的结果。`}
+                {partialGrades ? PARTIAL_GRADES : '没有列出的学科是未参评或未上榜。'}
+            </Footnote>
+        </Card>
+    );
+};
