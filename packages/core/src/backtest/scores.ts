@@ -1,6 +1,7 @@
 import {TIERS, type Tier} from '@college-advisor/contract/enums';
 import {sum} from 'simple-statistics';
 import {tierOf} from '../prediction/tiers';
+import {recordOf} from './record-of';
 
 export interface Tally {
     cases: number;
@@ -83,12 +84,11 @@ export const accuracyOf = (scores: readonly Score[]): Accuracy => {
     const {cases} = addTallies(tiers);
     const perCase = (part: (score: Score) => number) =>
         cases > 0 ? sum(scores.map(part)) / cases : null;
-    const rates = TIERS.map((name, tier) => [name, rateOf(tiers[tier]!)]);
     return {
         cases,
         brier: perCase(score => score.squaredError),
         localCalibrationError: perCase(score => score.cellGap),
-        tiers: Object.fromEntries(rates) as Accuracy['tiers'],
+        tiers: recordOf(TIERS, (_, tier) => rateOf(tiers[tier]!)),
     };
 };
 

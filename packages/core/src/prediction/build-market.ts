@@ -1,10 +1,10 @@
+import {trackRecord} from '../backtest/track-record';
 import {readArchives, type Archive} from './archive';
 import type {Figures} from './figures';
 import {forecast} from './forecast';
 import type {BatchMarket, Market} from './market';
 import {packHistories} from './pack-histories';
 import {batchLineOf, latestSeason, latestTableYear} from './seasons';
-import {PUBLISHED_DRIFT} from './shared-drift';
 
 const batchMarket = (archive: Archive, examYear: number): BatchMarket => {
     const {batch, seasons} = archive;
@@ -16,8 +16,7 @@ const batchMarket = (archive: Archive, examYear: number): BatchMarket => {
         groups: packHistories(groups, examYear),
         restatedTo,
         batchLine: year === null ? null : {year, score: batchLineOf(seasons.get(year), batch)!},
-        drift: PUBLISHED_DRIFT,
-        hitRates: {programs: null, institutions: null},
+        ...trackRecord(archive, examYear),
     };
 };
 

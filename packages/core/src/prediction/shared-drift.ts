@@ -1,3 +1,4 @@
+import type {Batch} from '@college-advisor/contract/enums';
 import {sum} from 'simple-statistics';
 import {overallProbability} from './formula';
 
@@ -12,7 +13,11 @@ export interface SharedDrift {
     estimated: boolean;
 }
 
-export const PUBLISHED_DRIFT: SharedDrift = {market: 1.2, institution: 1.5, estimated: true};
+/** Fitted to all provinces' lists of 2024. Junior lines move together far more than bachelor ones. */
+export const PUBLISHED_DRIFT: Record<Batch, SharedDrift> = {
+    bachelor: {market: 1, institution: 1.5, estimated: true},
+    junior: {market: 2.4, institution: 1.5, estimated: true},
+};
 
 export interface Slot {
     probability: number;
