@@ -1,0 +1,7 @@
+export type MeRoutes = {
+    Paywall: {reason?: string} | undefined;
+    Family: undefined;
+    FamilyJoin: undefined;
+    Referrer: undefined;
+    Privacy: undefined;
+};
