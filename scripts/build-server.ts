@@ -4,7 +4,10 @@ import {dependencies} from '../package.json';
 // The package's own dependencies are those that cannot be bundled: a native addon, and pages that
 // are read from disk. Bundled CommonJS libraries still need `require` for Node's modules.
 await build({
-    entryPoints: {'college-advisor': 'apps/server/src/cli/main.ts'},
+    entryPoints: {
+        'college-advisor': 'apps/server/src/cli/main.ts',
+        'market-builder': 'apps/server/src/services/prediction/market-builder.ts',
+    },
     outdir: 'dist',
     bundle: true,
     platform: 'node',

@@ -4,6 +4,7 @@ import closeWithGrace from 'close-with-grace';
 import type {Command} from 'commander';
 import {buildApp} from '../app';
 import {closeContext, openContext} from '../services/open-context';
+import {warmMarkets} from '../services/prediction/warm-markets';
 import {readSettings} from '../services/settings';
 
 const serve = async ({demo}: {demo?: boolean}) => {
@@ -14,6 +15,7 @@ const serve = async ({demo}: {demo?: boolean}) => {
     app.addHook('onClose', () => closeContext(context));
     closeWithGrace({delay: 10_000, logger: false}, () => app.close());
     const address = await app.listen({port: settings.port, host: settings.host});
+    warmMarkets(context);
     console.log(`App: ${address}/app/\nAPI: ${address}/docs`);
 };
 
