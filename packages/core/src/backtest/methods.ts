@@ -1,5 +1,6 @@
 import {errorFunction, mean, standardDeviation, sum} from 'simple-statistics';
 import {groupBy} from '../collections';
+import {clamp} from '../prediction/clamp';
 import {valueAt} from '../prediction/drift-curve';
 import {probability} from '../prediction/formula';
 import type {Trial} from './trials';
@@ -12,8 +13,6 @@ export const PEERS = ['recommender', 'czt6666'] as const satisfies Method[];
 
 export type Predictor = (trial: Trial) => (rank: number) => number;
 
-const clip = (value: number, low: number, high: number) => Math.min(high, Math.max(low, value));
-
 export const product: Predictor = trial => rank =>
     probability(trial.series.equivalents, rank, 'real')!;
 
@@ -21,12 +20,12 @@ export const product: Predictor = trial => rank =>
 const recommender: Predictor = ({past, series}) => {
     const expected = 0.7 * past[0]! + 0.3 * past[1]!;
     const volatility = Math.max(0.2, standardDeviation(past.map(Math.log)));
-    const trend = clip((past.at(-1)! - past[0]!) / past.at(-1)!, -0.5, 0.5);
+    const trend = clamp((past.at(-1)! - past[0]!) / past.at(-1)!, -0.5, 0.5);
     const seats = Math.max(series.head.planCount ?? 1, 1);
     const sigma = Math.hypot(volatility, 0.15 / Math.sqrt(seats), 0.4 * trend);
     return rank => {
         const z = Math.log((expected + 1) / (rank + 1)) / sigma;
-        return clip((1 + errorFunction(z / Math.SQRT2)) / 2, 0.01, 0.99);
+        return clamp((1 + errorFunction(z / Math.SQRT2)) / 2, 0.01, 0.99);
     };
 };
 
@@ -55,7 +54,7 @@ const czt6666 = (trials: readonly Trial[]): Predictor => {
         const scale = years <= 3 ? pooled / (years + 2) : expected;
         return rank => {
             const raw = 1 / (1 + Math.exp((9 * (rank - expected)) / scale));
-            return clip(valueAt(CZT_CALIBRATION, raw), 0.01, 0.99);
+            return clamp(valueAt(CZT_CALIBRATION, raw), 0.01, 0.99);
         };
     };
 };

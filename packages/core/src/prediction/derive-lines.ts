@@ -3,6 +3,9 @@ import {groupBy} from '../collections';
 import {parseElectives} from '../names/electives';
 import {byStrictness, labelled, strictest, type Cut, type Kind} from './cut';
 
+/** Of the rules tried on 2024, this one predicted published institution lines best. */
+const ORDINARY_REACH = 1.3;
+
 /** Cuts that have a rank, strictest first; all of them where none has. */
 const ordered = (cuts: readonly Cut[]): Cut[] => {
     const ranked = cuts.filter(cut => cut.rank !== null);
@@ -29,9 +32,14 @@ const fromProgram = (program: Cut): Cut => ({
     derived: true,
 });
 
-const easiestOrdinary = (cuts: readonly Cut[]): Cut => {
-    const sorted = ordered(cuts);
-    return sorted[Math.floor((sorted.length - 1) * 0.9)]!;
+/**
+ * The easiest program within reach of the institution's median. Tables leave special lines unmarked,
+ * and one of those taken for the institution's line would make a false safety.
+ */
+const easiestOrdinary = (programs: readonly Cut[]): Cut => {
+    const sorted = ordered(programs);
+    const middle = sorted[Math.floor((sorted.length - 1) / 2)]!;
+    return sorted.findLast(({rank}) => rank && rank <= middle.rank! * ORDINARY_REACH) ?? middle;
 };
 
 const groupsOf = (published: readonly Cut[], programs: readonly Cut[]): Cut[] => {
@@ -63,7 +71,7 @@ const institutionLine = (cuts: readonly Cut[]): Cut => {
     const line =
         ordered(withoutRepeats(own, cut => cut.stage)).at(-1) ??
         (groups.length > 0
-            ? {...easiestOrdinary(groups), planCount: null, tuition: null, notes: null}
+            ? {...ordered(groups).at(-1)!, planCount: null, tuition: null, notes: null}
             : {...fromProgram(easiestOrdinary(programs)), electives: null});
     const key = labelled('', line.label);
     return {

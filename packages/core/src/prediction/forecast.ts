@@ -3,6 +3,7 @@ import type {Cut, Kind} from './cut';
 import {YEAR_WEIGHTS} from './formula';
 import {joinYears, type Series} from './join-years';
 import {carryForward, measureSteps, type Joined} from './market-drift';
+import {measureOddYears} from './odd-years';
 import {outlook} from './outlook';
 import {measureOwnDrift} from './own-drift';
 import {latestTableYear} from './seasons';
@@ -21,9 +22,9 @@ export interface Forecast extends Record<Kind, Restated> {
     restatedTo: number | null;
 }
 
-type Restate = (head: Cut, year: number, rank: number) => number;
+type Restate = (head: Cut, year: number, age: number, rank: number) => number;
 
-/** Market drift as measured, then the line's own drift, then the outlook for the table's year. */
+/** Market drift as measured, then the line's own drift and odd years, then the outlook for the table's year. */
 const restater = (archive: Archive, programs: Joined, institutions: Joined, examYear: number) => {
     const steps = measureSteps([programs, institutions]);
     if (steps.length === 0) {
@@ -32,12 +33,14 @@ const restater = (archive: Archive, programs: Joined, institutions: Joined, exam
     const tableYear = latestTableYear(archive.seasons, examYear) ?? 0;
     const toYear = Math.max(tableYear, institutions.years[0]!.year);
     const ownDrift = measureOwnDrift(programs, steps);
+    const oddYear = measureOddYears(programs);
     const outlooks = new Map(
         archive.institutions.map(from => [from.year, outlook(archive, steps, from, toYear)]),
     );
-    const restate: Restate = (head, year, rank) => {
+    const restate: Restate = (head, year, age, rank) => {
         const carried = carryForward(steps, year, Math.log(rank));
-        const logRank = carried.logRank + ownDrift(head, year);
+        const logRank =
+            carried.logRank + ownDrift(head, year, carried.logRank) + oddYear(head, age);
         return Math.max(1, Math.round(Math.exp(logRank + outlooks.get(carried.year)!(logRank))));
     };
     return {restate, toYear};
@@ -59,7 +62,7 @@ export const forecast = (archive: Archive, examYear: number): Forecast => {
             head,
             cuts,
             equivalents: cuts.map((cut, age) =>
-                cut?.rank ? (model?.restate(head, years[age]!.year, cut.rank) ?? cut.rank) : 0,
+                cut?.rank ? (model?.restate(head, years[age]!.year, age, cut.rank) ?? cut.rank) : 0,
             ),
         })),
     });

@@ -1,5 +1,6 @@
 import {median, medianAbsoluteDeviation} from 'simple-statistics';
 import type {YearCuts} from './archive';
+import type {Cut} from './cut';
 import {fitCurve, valueAt, type Curve, type Move} from './drift-curve';
 import type {Series} from './join-years';
 
@@ -21,14 +22,15 @@ export interface Step {
     scatter: Curve;
 }
 
-const movesBetween = ({years, series}: Joined, from: number, to: number): Move[] => {
+/** The ordinary lines that have a rank in both years. */
+export const movesBetween = ({years, series}: Joined, from: number, to: number) => {
     const [older, newer] = [from, to].map(year => years.findIndex(one => one.year === year));
-    const moves: Move[] = [];
+    const moves: (Move & {head: Cut})[] = [];
     for (const {head, cuts} of series) {
         const before = cuts[older!]?.rank;
         const after = cuts[newer!]?.rank;
         if (before && after && head.label === null) {
-            moves.push({from: Math.log(before), change: Math.log(after / before)});
+            moves.push({head, from: Math.log(before), change: Math.log(after / before)});
         }
     }
     return moves;

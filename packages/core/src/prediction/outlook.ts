@@ -1,4 +1,5 @@
 import type {Archive, YearCuts} from './archive';
+import {clamp} from './clamp';
 import {valueAt} from './drift-curve';
 import type {Step} from './market-drift';
 import {bachelorCount} from './seasons';
@@ -16,9 +17,7 @@ const LEAN = 0.3;
 const REFORM_TIGHTENING = 0.03;
 
 const countChange = (before: number | null, after: number | null): number | null =>
-    before && after
-        ? Math.max(-COUNT_LIMIT, Math.min(COUNT_LIMIT, Math.log(after / before)))
-        : null;
+    before && after ? clamp(Math.log(after / before), -COUNT_LIMIT, COUNT_LIMIT) : null;
 
 /**
  * The expected change of a log cut-off rank from the last year with lines to a year that has only

@@ -1,41 +1,26 @@
-import {median} from 'simple-statistics';
-import {groupBy} from '../collections';
+import {clamp} from './clamp';
 import type {Cut} from './cut';
-import {carryForward, MIN_MATCHED_LINES, type Joined, type Step} from './market-drift';
+import {valueAt} from './drift-curve';
+import {beyond, shrunkMedians, type Observation} from './effects';
+import {MIN_MATCHED_LINES, movesBetween, type Joined, type Step} from './market-drift';
 
-/** A median of n changes counts for n / (n + doubt), so a few lines move little. */
-const PROGRAM_DOUBT = 10;
-const INSTITUTION_DOUBT = 3;
-/** An institution's big jumps tend to swing back, so only part of its change is followed. */
-const INSTITUTION_SHARE = 0.75;
-const INSTITUTION_LIMIT = 0.1;
+// Chosen on the back-test of 2024. A subject's trend tends to go on; an institution's jump tends
+// to swing back.
+const SUBJECT = {doubt: 5, share: 1.25};
+const INSTITUTION = {doubt: 3, share: 0.75, limit: 0.1};
+const MIN_SCATTER = 0.01;
 
-interface Change {
-    head: Cut;
-    change: number;
-}
+/** Log ranks move far more at the top of a market, so changes are compared in units of scatter. */
+const unitAt = ({scatter}: Step, logRank: number) =>
+    Math.max(MIN_SCATTER, valueAt(scatter, logRank));
 
-const shrunkMedians = (changes: readonly Change[], field: keyof Cut, doubt: number) =>
-    new Map(
-        [...groupBy(changes, ({head}) => head[field])].map(([key, group]) => [
-            key,
-            (median(group.map(({change}) => change)) * group.length) / (group.length + doubt),
-        ]),
-    );
-
-/** Each ordinary line's change into the year at `age`, beyond what the whole market did. */
-const changesInto = ({years, series}: Joined, steps: readonly Step[], age: number): Change[] => {
-    const carried = (at: number, rank: number) =>
-        carryForward(steps, years[at]!.year, Math.log(rank)).logRank;
-    const changes: Change[] = [];
-    for (const {head, cuts} of series) {
-        const after = cuts[age]?.rank;
-        const before = cuts[age + 1]?.rank;
-        if (after && before && head.label === null) {
-            changes.push({head, change: carried(age, after) - carried(age + 1, before)});
-        }
-    }
-    return changes.length >= MIN_MATCHED_LINES ? changes : [];
+/** Each ordinary program's change over a step, beyond what the whole market did. */
+const changesOver = (programs: Joined, step: Step): Observation[] => {
+    const moves = movesBetween(programs, step.from.year, step.to.year);
+    return (moves.length < MIN_MATCHED_LINES ? [] : moves).map(({head, from, change}) => ({
+        head,
+        value: (change - valueAt(step.drift, from)) / unitAt(step, from),
+    }));
 };
 
 /**
@@ -43,23 +28,25 @@ const changesInto = ({years, series}: Joined, steps: readonly Step[], age: numbe
  * institution have moved since a year, as a change of log rank.
  */
 export const measureOwnDrift = (programs: Joined, steps: readonly Step[]) => {
-    const yearly = programs.years.slice(0, -1).map(({year}, age) => {
-        const changes = changesInto(programs, steps, age);
-        const subjects = shrunkMedians(changes, 'baseName', PROGRAM_DOUBT);
-        const beyondSubject = changes.map(({head, change}) => ({
-            head,
-            change: change - subjects.get(head.baseName)!,
-        }));
-        const institutions = shrunkMedians(beyondSubject, 'institutionId', INSTITUTION_DOUBT);
-        return {year, subjects, institutions};
+    const measured = steps.map(step => {
+        const changes = changesOver(programs, step);
+        const rest = beyond(changes, 'baseName', SUBJECT.doubt);
+        return {
+            step,
+            subjects: shrunkMedians(changes, 'baseName', SUBJECT.doubt),
+            institutions: shrunkMedians(rest, 'institutionId', INSTITUTION.doubt),
+        };
     });
-    return ({baseName, institutionId}: Cut, since: number): number => {
+    return ({baseName, institutionId}: Cut, since: number, logRank: number): number => {
         let shift = 0;
-        for (const {year, subjects, institutions} of yearly) {
-            if (year > since) {
-                const own = institutions.get(institutionId) ?? 0;
-                const followed = Math.max(-INSTITUTION_LIMIT, Math.min(INSTITUTION_LIMIT, own));
-                shift += (subjects.get(baseName) ?? 0) + INSTITUTION_SHARE * followed;
+        let year = since;
+        for (const {step, subjects, institutions} of measured) {
+            if (step.from.year === year) {
+                const unit = unitAt(step, logRank);
+                const own = unit * (institutions.get(institutionId) ?? 0);
+                shift += SUBJECT.share * unit * (subjects.get(baseName) ?? 0);
+                shift += INSTITUTION.share * clamp(own, -INSTITUTION.limit, INSTITUTION.limit);
+                year = step.to.year;
             }
         }
         return shift;
