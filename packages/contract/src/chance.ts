@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {scoreModeSchema, tierSchema, trackSchema} from './enums';
+import {disciplineGradeSchema} from './grades';
 import {admissionTypeSchema, eligibilitySchema, stageSchema} from './line-traits';
 
 export const lineFlagSchema = z.enum([
@@ -47,7 +48,10 @@ export const chanceSchema = z.object({
     admissionType: admissionTypeSchema,
     /** What sets the line apart from the plain ordinary one: 中外合作, 国家专项, 境外校区. */
     label: z.string().nullable(),
+    /** Null unless the province still files its two bachelor batches separately. */
     stage: stageSchema.nullable(),
+    /** Of the discipline behind a bachelor program. */
+    grade: disciplineGradeSchema.optional(),
     eligibility: eligibilitySchema,
     /** Null without a rank history, and where the exact rank is needed. */
     probability: z.number().nullable(),

@@ -11,8 +11,6 @@ import {admissionTypeSchema, stageSchema} from './line-traits';
 
 /** How many rows of each tier a free user sees. */
 export const FREE_ROWS_PER_TIER = 3;
-/** The step of "what if the estimate is off". */
-export const WHAT_IF_POINTS = 10;
 
 export const VIEWS = ['institutions', 'programs'] as const;
 export const viewSchema = z.enum(VIEWS);
@@ -52,7 +50,8 @@ export const hitRateSchema = z.object({year: z.number(), cases: z.number(), hits
 export type HitRate = z.infer<typeof hitRateSchema>;
 
 const whatIfSchema = z.object({
-    score: z.number(),
+    /** How far from the estimate: -10 or 10. */
+    points: z.number(),
     rank: z.number(),
     /** Each tier's total at that score, in the order of `TIERS`. */
     totals: z.array(z.number()),

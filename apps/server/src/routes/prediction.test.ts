@@ -97,8 +97,8 @@ describe('POST /predict', () => {
         const {body} = await predictFor(free);
         expect(body.standing).toMatchObject({score: 581, rank: 12_000, rankYear: 2026});
         expect(body.whatIf).toEqual([
-            {score: 571, rank: 13_000, totals: [4, 1, 0, 0, 0, 0, 1]},
-            {score: 591, rank: 11_000, totals: [5, 0, 0, 0, 0, 0, 1]},
+            {points: -10, rank: 13_000, totals: [4, 1, 0, 0, 0, 0, 1]},
+            {points: 10, rank: 11_000, totals: [5, 0, 0, 0, 0, 0, 1]},
         ]);
         expect((await predictFor(vip)).body.whatIf).toEqual([]);
     });

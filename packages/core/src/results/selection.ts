@@ -22,7 +22,7 @@ export const keepWhere = <Field extends TextField>(
         if (selection[row]) {
             const index = column[row]!;
             verdicts[index] ||= test(texts[index] as Cut[Field]) ? KEEP : DROP;
-            selection[row] = verdicts[index]! & KEEP;
+            selection[row] = verdicts[index] === KEEP ? 1 : 0;
         }
     }
 };

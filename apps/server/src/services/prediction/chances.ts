@@ -37,6 +37,9 @@ const flagsOf = (history: History, needsExactRank: boolean): LineFlag[] => {
     return (Object.keys(raised) as LineFlag[]).filter(flag => raised[flag]);
 };
 
+const gradeOf = ({batch, grades}: OpenMarket, {institutionId, name}: History) =>
+    (batch === 'bachelor' && name && grades.gradeFor(institutionId, {name})) || undefined;
+
 const chanceFrom = (applicant: Applicant, line: LineRef, history: History): Chance => {
     const {open, position, subjects} = applicant;
     const {rank, mode, inTopBand} = position;
@@ -53,7 +56,8 @@ const chanceFrom = (applicant: Applicant, line: LineRef, history: History): Chan
         groupCode: history.groupCode ?? undefined,
         admissionType: history.type,
         label: history.label,
-        stage: history.stage,
+        stage: open.staged ? history.stage : null,
+        grade: gradeOf(open, history),
         eligibility: eligibilityOf(open, line, subjects),
         probability: tier && rank !== null ? probabilityAt(table, line.row, rank, mode) : null,
         tier,

@@ -49,8 +49,10 @@ const lookUps = (applicant: Applicant) => {
         groupsAt: detailsAt('groups'),
         programsAt: detailsAt('programs'),
         /** Without each year's figures, and so cheaper. */
-        chancesAt: (id: string, kind: Kind) =>
-            linesOf(open, id, kind).map(line => chanceOf(applicant, line)),
+        chancesAt: (id: string, kind: Kind, keep = (_baseName: string) => true) =>
+            linesOf(open, id, kind)
+                .filter(({row}) => keep(textAt(tableOf(open, kind), 'baseName', row) ?? ''))
+                .map(line => chanceOf(applicant, line)),
     };
 };
 

@@ -1,6 +1,6 @@
 import type {ControlLine} from '@college-advisor/contract/chance';
 import {BATCHES, type Batch, type Track} from '@college-advisor/contract/enums';
-import {TRACK_LINEAGE, type ProvinceCode} from '@college-advisor/contract/provinces';
+import {PROVINCES, TRACK_LINEAGE, type ProvinceCode} from '@college-advisor/contract/provinces';
 import {readBatchLine} from '@college-advisor/core/names/batch';
 import type {Market} from '@college-advisor/core/prediction/market';
 import {hasMoreLinesThan} from '../../repositories/admission-records';
@@ -9,6 +9,7 @@ import {loadCatalogue, type Catalogue} from '../catalogue';
 import {examYear, type Context} from '../context';
 import {cachedUntilImport, dataVersion} from '../data-cache';
 import {figureSource, type FigureSource} from '../figure-source';
+import {loadGrades, type Grades} from '../ratings/grades';
 import {buildApart} from './build-apart';
 import {computeMarket, type MarketRequest} from './compute-market';
 import {loadOrdering, type Ordering} from './ordering';
@@ -25,6 +26,9 @@ export interface OpenMarket {
     version: string;
     catalogue: Catalogue;
     findProgram: ProgramFinder;
+    grades: Grades;
+    /** Whether 一批 and 二批 are filed separately. Older lines name a stage in other provinces too. */
+    staged: boolean;
     ordering: Ordering;
     /** The batch's control lines of the latest year that has any, highest first. */
     controlLines: ControlLine[];
@@ -64,6 +68,8 @@ const cachedMarket = cachedUntilImport(
             version,
             catalogue,
             findProgram: await loadProgramFinder(context, batch),
+            grades: await loadGrades(context),
+            staged: batch === 'bachelor' && PROVINCES[province].batchesMergedYear === null,
             ordering: await loadOrdering(context, catalogue, batch),
             controlLines: published.filter(
                 line =>

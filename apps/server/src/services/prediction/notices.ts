@@ -99,7 +99,8 @@ const RULES: Rule[] = [
         'lessReliable',
         'warning',
         ({province}) =>
-            province.lessReliable && `${province.name}公开的数据不完整，预测的可靠性较低。`,
+            province.lessReliable &&
+            `${province.name}公开的数据不完整，且据报道 ${province.firstNewExamYear} 年起改为新高考，预测的可靠性较低。`,
     ],
     [
         'noRankHistory',
@@ -138,8 +139,7 @@ const RULES: Rule[] = [
         'separateStages',
         'info',
         ({open, province}) =>
-            open.batch === 'bachelor' &&
-            province.batchesMergedYear === null &&
+            open.staged &&
             `${province.name}的本科一批、二批分开填报，请在招生计划中核对各院校所在的批次。`,
     ],
     [

@@ -2,7 +2,6 @@ import {STAGES} from '@college-advisor/contract/line-traits';
 import {TIERS} from '@college-advisor/contract/enums';
 import {
     FREE_ROWS_PER_TIER,
-    WHAT_IF_POINTS,
     type Prediction,
     type PredictRequest,
     type ResultGroup,
@@ -15,8 +14,11 @@ import {requireVip, type Caller} from '../accounts/caller';
 import {requireProfile} from '../accounts/profile';
 import type {Context} from '../context';
 import {forecastFor, type Forecast} from './forecast';
+import {tableOf} from './line-keys';
 import type {Results} from './results';
 import {isSet} from './select-rows';
+
+const WHAT_IF_POINTS = [-10, 10];
 
 const whatIf = ({open: {market}, standing, batch}: Forecast, results: Results): WhatIf[] => {
     const {table, province} = market;
@@ -24,21 +26,23 @@ const whatIf = ({open: {market}, standing, batch}: Forecast, results: Results): 
         return [];
     }
     const base = standing.rankSource === 'entered' ? scoreAt(table, standing.rank) : standing.score;
-    return (base === null ? [] : [base - WHAT_IF_POINTS, base + WHAT_IF_POINTS]).flatMap(score => {
+    if (base === null) {
+        return [];
+    }
+    return WHAT_IF_POINTS.flatMap(points => {
+        const score = base + points;
         const placed = placeStudent(market, {scoreMode: 'estimate', estScore: score}, batch);
         if (placed.kind !== 'ranked' || score > PROVINCES[province].fullMark) {
             return [];
         }
         const {rank, source} = placed;
         const totals = results.totalsAt({rank, mode: 'estimate', inTopBand: source === 'topBand'});
-        return {score, rank, totals};
+        return {points, rank, totals};
     });
 };
 
-const stagesOf = ({open: {market}, batch}: Forecast, {view}: PredictRequest) =>
-    PROVINCES[market.province].batchesMergedYear === null
-        ? STAGES.filter(stage => market.batches[batch][view].texts.includes(stage))
-        : [];
+const stagesOf = ({open}: Forecast, {view}: PredictRequest) =>
+    STAGES.filter(stage => open.staged && tableOf(open, view).texts.includes(stage));
 
 /**
  * A free user sees the first rows of each tier and no others, whatever the page. Filters are for

@@ -31,7 +31,7 @@ export const selectRows = (
         'type',
         type => type === 'ordinary' || admissionTypes.includes(type),
     );
-    if (stage) {
+    if (stage && open.staged) {
         // Many tables do not say which of the two batches a line is in; those lines stay.
         keepWhere(selection, table, 'stage', own => own === null || own === stage);
     }

@@ -1,0 +1,68 @@
+import type {Prediction} from '@college-advisor/contract/prediction';
+import {StyleSheet, View} from 'react-native';
+import {useAppNavigation} from '../../app/hooks';
+import {spacing} from '../../config/theme';
+import {Explanations, Warnings} from '../shared/analysis/NoticeList';
+import {Button} from '../shared/Button';
+import {BandOverlap} from '../shared/Screen';
+import {ResultControls} from './ResultControls';
+import {ScopeChips} from './ScopeChips';
+import {StandingCard} from './StandingCard';
+import {TierStrip} from './TierStrip';
+import {usePlanner} from './use-planner';
+import {WhatIfLines} from './WhatIfLines';
+
+interface Props {
+    /** The latest answer, kept while the next one loads so that nothing jumps. */
+    prediction?: Prediction;
+    rankRequest?: string;
+}
+
+export const PlannerHeader = ({prediction, rankRequest}: Props) => {
+    const {batch, view} = usePlanner().request;
+    const navigation = useAppNavigation();
+    const notices = prediction?.notices ?? [];
+    return (
+        <>
+            <BandOverlap>
+                <StandingCard batch={batch} standing={prediction?.standing} request={rankRequest}>
+                    {prediction?.rank ? (
+                        <>
+                            <TierStrip tiers={prediction.tiers} view={view} />
+                            <WhatIfLines prediction={prediction} view={view} />
+                        </>
+                    ) : null}
+                </StandingCard>
+            </BandOverlap>
+            <View style={styles.below}>
+                <ScopeChips />
+                <Warnings notices={notices} />
+                <View style={styles.notes}>
+                    <View style={styles.fill}>
+                        <Explanations notices={notices} />
+                    </View>
+                    <Button
+                        variant="text"
+                        compact
+                        label="历年批次线"
+                        onPress={() => navigation.navigate('BatchLines')}
+                        style={styles.link}
+                    />
+                </View>
+                {prediction && <ResultControls prediction={prediction} />}
+            </View>
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    below: {
+        gap: spacing.xs,
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.sm,
+        paddingBottom: spacing.md,
+    },
+    notes: {flexDirection: 'row', alignItems: 'center'},
+    fill: {flex: 1},
+    link: {paddingHorizontal: spacing.xs},
+});

@@ -1,0 +1,33 @@
+import {TIERS} from '@college-advisor/contract/enums';
+import type {Prediction, ResultView} from '@college-advisor/contract/prediction';
+import {View} from 'react-native';
+import {formatNumber} from '../../utils/format';
+import {Text} from '../shared/Text';
+import {countText} from './groups';
+
+const SAFE_TIERS = TIERS.indexOf('fairlySafe') + 1;
+
+const safeCount = (totals: number[]) => totals.slice(0, SAFE_TIERS).reduce((a, b) => a + b, 0);
+
+/** What an estimate that is ten points off would change. */
+export const WhatIfLines = ({prediction, view}: {prediction: Prediction; view: ResultView}) => {
+    const {whatIf, tiers} = prediction;
+    const now = safeCount(tiers.map(({total}) => total));
+    return whatIf.length === 0 ? null : (
+        <View>
+            {whatIf.map(({points, rank, totals}) => {
+                const change = safeCount(totals) - now;
+                const effect =
+                    change === 0
+                        ? '不变'
+                        : `${change > 0 ? '多' : '少'} ${countText(Math.abs(change), view)}`;
+                return (
+                    <Text key={points} variant="caption" color="secondary">
+                        {points > 0 ? '多' : '少'}考 {Math.abs(points)} 分：位次约{' '}
+                        {formatNumber(rank)}，保底和较稳{effect}
+                    </Text>
+                );
+            })}
+        </View>
+    );
+};

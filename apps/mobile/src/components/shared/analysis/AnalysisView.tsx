@@ -1,0 +1,44 @@
+import type {AnalysisQuery} from '@college-advisor/contract/prediction';
+import {ScrollView, StyleSheet} from 'react-native';
+import {toApiError} from '../../../api/errors';
+import {useAnalysisQuery} from '../../../api/prediction';
+import {useProfile} from '../../../app/hooks';
+import {spacing} from '../../../config/theme';
+import {Card} from '../Card';
+import {ErrorState} from '../ErrorState';
+import {Notice} from '../Notice';
+import {Skeleton} from '../Skeleton';
+import {AnalysisReport} from './AnalysisReport';
+import {ScoreForm} from './ScoreForm';
+
+const Obstacle = ({error, onRetry}: {error: unknown; onRetry: () => unknown}) => {
+    const {scoreMode} = useProfile();
+    const {code, message, fields} = toApiError(error);
+    return code === 'rankRequired' ? (
+        <Card>
+            <Notice message={message} />
+            <ScoreForm mode={scoreMode} batch={fields?.juniorRank ? 'junior' : 'bachelor'} />
+        </Card>
+    ) : (
+        <ErrorState error={error} onRetry={onRetry} />
+    );
+};
+
+/** "Can I get in", as a whole scrolling body with its own loading, VIP and no-score states. */
+export const AnalysisView = (request: AnalysisQuery) => {
+    const {currentData: analysis, error, isFetching, refetch} = useAnalysisQuery(request);
+    if (analysis && !error) {
+        return <AnalysisReport analysis={analysis} />;
+    }
+    return (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+            {error && !isFetching ? (
+                <Obstacle error={error} onRetry={refetch} />
+            ) : (
+                <Skeleton rows={6} />
+            )}
+        </ScrollView>
+    );
+};
+
+const styles = StyleSheet.create({page: {padding: spacing.lg}});

@@ -1,0 +1,101 @@
+import type {ChanceDetail, YearChance} from '@college-advisor/contract/chance';
+import type {Analysis} from '@college-advisor/contract/prediction';
+import {formatProbability} from '@college-advisor/contract/probability-text';
+import {StyleSheet, View} from 'react-native';
+import {colors, radii, spacing} from '../../../config/theme';
+import {DASH, formatNumber} from '../../../utils/format';
+import {Card} from '../Card';
+import {Text} from '../Text';
+import {signed} from './wording';
+
+const weightText = (weight: number | null) => (weight === null ? DASH : String(+weight.toFixed(2)));
+const chanceText = (chance: number | null) => (chance === null ? DASH : formatProbability(chance));
+
+/** One row for each figure and one column for each year: four years fit a narrow phone. */
+const FIGURES: [name: string, text: (year: YearChance) => string][] = [
+    ['最低分', year => formatNumber(year.minScore)],
+    ['比批次线', year => signed(year.margin)],
+    ['最低位次', year => formatNumber(year.minRank)],
+    ['等效位次', year => formatNumber(year.equivalentRank)],
+    ['过线概率', year => chanceText(year.probability)],
+    ['权重', year => weightText(year.weight)],
+];
+
+const TableRow = ({name, cells, head}: {name: string; cells: string[]; head?: boolean}) => (
+    <View role="row" style={[styles.row, !head && styles.ruled]}>
+        <Text
+            role={head ? 'columnheader' : 'rowheader'}
+            variant="caption"
+            color="secondary"
+            style={styles.cell}>
+            {name}
+        </Text>
+        {cells.map((cell, column) => (
+            <Text
+                key={column}
+                role={head ? 'columnheader' : 'cell'}
+                variant="caption"
+                align="right"
+                bold={head}
+                style={styles.cell}>
+                {cell}
+            </Text>
+        ))}
+    </View>
+);
+
+const sumOf = (years: YearChance[], probability: number): string => {
+    const terms = years
+        .filter(year => year.weight !== null)
+        .map(year => `${chanceText(year.probability)}×${weightText(year.weight)}`);
+    return `${terms.join(' + ')} ≈ ${formatProbability(probability)}`;
+};
+
+/** Every number behind a probability, so that a parent can redo the sum. */
+export const Working = ({analysis, line}: {analysis: Analysis; line: ChanceDetail}) => {
+    const {restatedTo, spread, standing} = analysis;
+    const {years, probability} = line;
+    const summed = probability !== null && !standing.belowBatchLine;
+    const figures = FIGURES.map(([name, text]) => ({name, cells: years.map(text)})).filter(
+        ({cells}) => cells.some(cell => cell !== DASH),
+    );
+
+    return (
+        <Card title={summed ? '概率是怎么算的' : '历年录取'}>
+            <View role="table" aria-label="历年录取数据">
+                <TableRow head name="年份" cells={years.map(({year}) => String(year))} />
+                {figures.map(figure => (
+                    <TableRow key={figure.name} {...figure} />
+                ))}
+            </View>
+            {summed && (
+                <>
+                    <Text bold color="blue" style={styles.sum}>
+                        {sumOf(years, probability)}
+                    </Text>
+                    <Text variant="caption" color="secondary">
+                        {restatedTo
+                            ? `等效位次：每年的考生人数和招生计划不同，先把往年位次折算成相当于 ${restatedTo} 年的位次。`
+                            : '可对照的记录较少，等效位次就是当年的最低位次。'}
+                    </Text>
+                    <Text variant="caption" color="secondary">
+                        过线概率 = 1 ÷ (1 + e^z)，其中 z =（你的位次 − 等效位次）÷（等效位次 ×{' '}
+                        {Math.round(spread * 100)}%）。两个位次相同时是 50%；越近的年份权重越大。
+                    </Text>
+                </>
+            )}
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row', paddingVertical: 6},
+    ruled: {borderTopWidth: 1, borderTopColor: colors.divider},
+    cell: {flex: 1},
+    sum: {
+        padding: spacing.md,
+        borderRadius: radii.cell,
+        overflow: 'hidden',
+        backgroundColor: colors.blueTint,
+    },
+});

@@ -1,0 +1,19 @@
+import type {Chance, CutOff, Standing} from '@college-advisor/contract/chance';
+import {DASH, formatNumber, joinDetails} from '../../../utils/format';
+
+export const signed = (points: number | null): string =>
+    points === null ? DASH : `${points > 0 ? '+' : ''}${points}`;
+
+/** 2025 年 612 分 · 位次 12,345 */
+export const describeCutOff = ({year, minScore, minRank}: CutOff): string =>
+    `${year} 年 ${joinDetails(
+        minScore !== null && `${minScore} 分`,
+        minRank !== null && `位次 ${formatNumber(minRank)}`,
+    )}`;
+
+export const rankText = ({rank, rankSource}: Standing): string =>
+    rankSource === 'topBand' ? `前 ${formatNumber(rank)}` : formatNumber(rank);
+
+/** What the line admits to, within its institution. */
+export const lineName = ({programName, groupCode, label}: Chance): string =>
+    programName ?? (groupCode ? `专业组 ${groupCode}` : `院校线${label ? `（${label}）` : ''}`);
