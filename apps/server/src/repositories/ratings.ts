@@ -14,7 +14,16 @@ export const listCityRanks = (db: Database) => db.selectFrom('cityRankings').sel
 const ranks = (db: Database) =>
     db
         .selectFrom('rankings')
-        .select(['ranking', 'year', 'scope', 'institutionId', 'rank', 'score', 'overallRank']);
+        .select([
+            'ranking',
+            'year',
+            'scope',
+            'institutionId',
+            'rank',
+            'score',
+            'overallRank',
+            'publishedName',
+        ]);
 
 export const listRanksOfRanking = (db: Database, ranking: string) =>
     ranks(db).where('ranking', '=', ranking).execute();
@@ -28,7 +37,7 @@ export const listRanksOfInstitution = (db: Database, institutionId: string) =>
 export const listRanksOfSubject = (db: Database, ranking: string, year: number, subject: string) =>
     db
         .selectFrom('subjectRankings')
-        .select(['institutionId', 'rank', 'score', 'tier'])
+        .select(['institutionId', 'rank', 'score', 'tier', 'publishedName'])
         .where('ranking', '=', ranking)
         .where('year', '=', year)
         .where('subject', '=', subject)

@@ -20,7 +20,7 @@ export interface GradeEntry {
 }
 
 /** The published name, unless it differs from today's only in the width of its brackets. */
-export const otherName = (published: string | null, {row}: CatalogueInstitution) =>
+export const otherName = (published: string | null | undefined, {row}: CatalogueInstitution) =>
     published && foldForSearch(published) !== foldForSearch(row.name) ? published : null;
 
 const toEntries = (rows: DisciplineEvaluationTable[], {institutions}: Catalogue): GradeEntry[] => {

@@ -1,0 +1,70 @@
+import type {RankingChoice, RankingEdition} from '@college-advisor/contract/rankings';
+import {useState, type PropsWithChildren} from 'react';
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../config/theme';
+import {Card} from '../shared/Card';
+import {Chip} from '../shared/Chip';
+import {ChipChoice, ChipRow} from '../shared/ChipGroup';
+import {Footnote} from '../shared/ratings/Footnote';
+import {Sheet} from '../shared/Sheet';
+import {ListPicker} from './ListPicker';
+
+interface Props {
+    edition: RankingEdition;
+    onChoose: (choice: RankingChoice) => void;
+}
+
+/** Names the table, says what its publisher measures, and picks another list or year. */
+export const EditionCard = ({edition, onChoose, children}: PropsWithChildren<Props>) => {
+    const {source, year, years, list, listCount} = edition;
+    const [picking, setPicking] = useState<'list' | 'year' | null>(null);
+    const close = () => setPicking(null);
+    const choose = (chosenYear: number, chosenList: string) => {
+        close();
+        const key = source.kind === 'subjects' ? 'subject' : 'scope';
+        onChoose({ranking: source.name, year: chosenYear, [key]: chosenList});
+    };
+
+    return (
+        <Card title={source.name} style={styles.card}>
+            <Footnote>{source.about.join('')}</Footnote>
+            <ChipRow>
+                {(listCount > 1 || source.kind === 'subjects') && (
+                    <Chip
+                        selected
+                        role="button"
+                        icon="chevronDown"
+                        label={list}
+                        accessibilityLabel={`更换榜单，当前为${list}`}
+                        onPress={() => setPicking('list')}
+                    />
+                )}
+                <Chip
+                    icon="chevronDown"
+                    label={`${year} 年`}
+                    accessibilityLabel={`更换年份，当前为 ${year} 年`}
+                    onPress={() => setPicking('year')}
+                />
+            </ChipRow>
+            {children}
+            {picking === 'list' && (
+                <ListPicker
+                    edition={edition}
+                    onPick={picked => choose(year, picked)}
+                    onClose={close}
+                />
+            )}
+            <Sheet visible={picking === 'year'} title="选择年份" onClose={close}>
+                <ChipChoice
+                    hideLabel
+                    label="年份"
+                    options={years.map(value => ({value, label: `${value}`}))}
+                    value={year}
+                    onChange={picked => choose(picked, list)}
+                />
+            </Sheet>
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({card: {gap: spacing.xs}});
