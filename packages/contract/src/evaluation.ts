@@ -11,7 +11,7 @@ export const MAX_TITLE_LENGTH = 30;
 const MAX_PROGRAMS_PER_SLOT = 20;
 
 export const groupCodeSchema = lineOfText(60);
-export const titleSchema = lineOfText(MAX_TITLE_LENGTH).min(1, '请输入名称');
+const titleSchema = lineOfText(MAX_TITLE_LENGTH).min(1, '请输入名称');
 
 export const slotInputSchema = z.object({
     institutionId: idSchema,
@@ -49,7 +49,7 @@ export const renameRequestSchema = z.object({title: titleSchema});
  * Whether two slots are one choice on the official form. Two slots at one institution that name
  * no group may still be different groups, but only if they ask for different programs.
  */
-export const isSameChoice = (a: SlotInput, b: SlotInput, {unit}: FilingRule): boolean => {
+const isSameChoice = (a: SlotInput, b: SlotInput, {unit}: FilingRule): boolean => {
     if (a.institutionId !== b.institutionId) {
         return false;
     }
@@ -77,15 +77,12 @@ const problemWithin = (slot: SlotInput, rule: FilingRule): Problem | null => {
 
 /** What a province's form forbids, by input path. The editor and the server both apply it. */
 export const listProblems = (
-    slots: readonly (SlotInput | null)[],
+    slots: readonly SlotInput[],
     rule: FilingRule,
 ): Record<string, string> =>
     Object.fromEntries(
         slots.flatMap((slot, index) => {
-            if (!slot) {
-                return [];
-            }
-            const first = slots.findIndex(other => other && isSameChoice(other, slot, rule));
+            const first = slots.findIndex(other => isSameChoice(other, slot, rule));
             const problem: Problem | null =
                 first < index
                     ? ['institutionId', `与第 ${first + 1} 志愿重复`]

@@ -48,3 +48,15 @@ export const listWorkbench = async (
 
     return {ids, user, student, slot, numbered, evaluate};
 };
+
+/** For screen and browser tests: 半1大学 to 半4大学 at one half, and one safety. */
+export const writeListFigures = (server: TestServer, cohort: MadeUpFigures = {}) =>
+    writeFigures(server, {
+        ...cohort,
+        lines: [
+            ...linesWithChances('半', [0.5, 0.5, 0.5, 0.5]),
+            {institution: '半1大学', programName: '金融学', minRank: 8_000},
+            {institution: '保底大学', minRank: 40_000},
+            {institution: '保底大学', programName: '法学', minRank: 38_000},
+        ],
+    });

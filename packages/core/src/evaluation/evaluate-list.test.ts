@@ -8,7 +8,13 @@ import {restrictionOf} from './restriction';
 import {scoreSlot} from './score-slot';
 
 const rule = PROVINCES['37'].filing.bachelor;
-const setting = {rule, drift: PUBLISHED_DRIFT, student: {}, barred: false, findSafety: () => null};
+const setting = {
+    rule,
+    drift: PUBLISHED_DRIFT.bachelor,
+    student: {},
+    barred: false,
+    findSafety: () => null,
+};
 
 const slotAt = (probability, index) => {
     const tier = probability === null ? null : tierOf(probability);

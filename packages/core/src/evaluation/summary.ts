@@ -1,14 +1,11 @@
 import type {Advice, Evaluation} from '@college-advisor/contract/evaluation-report';
-import {formatOverall} from '@college-advisor/contract/probability-text';
 import {nameSlots, type ListFacts} from './advice/rule';
 
 type Summary = Pick<Evaluation, 'verdict' | 'headline' | 'summary'>;
 
 const likeliestLanding = ({slots}: ListFacts): string => {
     const [top] = [...slots].sort((a, b) => (b.landingChance ?? 0) - (a.landingChance ?? 0));
-    return top?.landingChance
-        ? `各志愿中，最可能投进${nameSlots([top])}，机会为 ${formatOverall(top.landingChance)}。`
-        : '';
+    return top?.landingChance ? `各志愿中，最可能投进${nameSlots([top])}。` : '';
 };
 
 /** Leads with the most serious advice, and reassures only when there is none to worry about. */

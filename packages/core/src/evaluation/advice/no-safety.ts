@@ -40,10 +40,9 @@ export const noSafety: Rule = list => {
     if (safest?.probability == null || missChance === null || slots.some(s => s.realSafety)) {
         return [];
     }
-    // Printed as the complement of the back-tested figure, so that the two add up on screen.
-    const miss = formatOverall(1 - Math.round((1 - missChance) * 100) / 100);
+    const miss = formatOverall(missChance);
     const serious = missChance >= SERIOUS_MISS_CHANCE;
-    const lead = serious ? `所有志愿都落空（滑档）的可能约为 ${miss}。` : '';
+    const lead = serious ? '滑档就是所有志愿都落空，只能等征集志愿或下一批次。' : '';
     return [
         {
             code: 'noSafety',

@@ -1,0 +1,74 @@
+import {useState} from 'react';
+import {colors} from '../../config/theme';
+import {Button} from '../shared/Button';
+import {Card} from '../shared/Card';
+import {Dialog} from '../shared/Dialog';
+import {Icon} from '../shared/Icon';
+import {ListRow} from '../shared/ListRow';
+import {DraftSlotRow} from './DraftSlotRow';
+import {SlotSheet} from './SlotSheet';
+import type {ListEditor} from './use-list-editor';
+
+export const DraftList = ({editor: {draft, save, problemAt}}: {editor: ListEditor}) => {
+    const {slots, count} = draft;
+    const [editing, setEditing] = useState<number | null>(null);
+    const [clearing, setClearing] = useState(false);
+
+    /** Replaces `length` slots from `index` on. */
+    const splice = (index: number, length: number, ...added: typeof slots) =>
+        save({slots: [...slots.slice(0, index), ...added, ...slots.slice(index + length)]});
+    const swapDown = (index: number) =>
+        splice(index, 2, ...slots.slice(index, index + 2).reverse());
+    const clear = () => {
+        setClearing(false);
+        save({slots: []});
+    };
+
+    return (
+        <Card
+            flush
+            title={`我的志愿表 ${slots.length}/${count}`}
+            right={
+                slots.length > 0 && (
+                    <Button variant="text" compact label="清空" onPress={() => setClearing(true)} />
+                )
+            }>
+            {slots.map((slot, index) => (
+                <DraftSlotRow
+                    key={index}
+                    slot={slot}
+                    index={index}
+                    lowest={index === slots.length - 1}
+                    problem={problemAt(index)}
+                    onEdit={() => setEditing(index)}
+                    onMove={step => swapDown(Math.min(index, index + step))}
+                    onRemove={() => splice(index, 1)}
+                />
+            ))}
+            {slots.length < count && (
+                <ListRow
+                    last
+                    title={`添加第 ${slots.length + 1} 志愿`}
+                    detail="搜索院校，或从收藏里选"
+                    left={<Icon name="plus" color={colors.accent} />}
+                    onPress={() => setEditing(slots.length)}
+                />
+            )}
+            {editing !== null && (
+                <SlotSheet
+                    draft={draft}
+                    index={editing}
+                    onClose={() => setEditing(null)}
+                    onChange={slot => splice(editing, 1, ...(slot ? [slot] : []))}
+                />
+            )}
+            <Dialog
+                visible={clearing}
+                title="清空志愿表？"
+                message="已保存的评估报告不受影响。"
+                confirm={{label: '全部清空', destructive: true, onPress: clear}}
+                onClose={() => setClearing(false)}
+            />
+        </Card>
+    );
+};

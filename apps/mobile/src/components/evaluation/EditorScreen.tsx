@@ -1,0 +1,82 @@
+import {PROVINCES} from '@college-advisor/contract/provinces';
+import {StyleSheet, View} from 'react-native';
+import {useAppSelector} from '../../app/hooks';
+import {selectListDrafts} from '../../app/slices/listDraft';
+import type {ScreenProps} from '../../config/routes/root';
+import {spacing} from '../../config/theme';
+import {Button} from '../shared/Button';
+import {Notice} from '../shared/Notice';
+import {Screen} from '../shared/Screen';
+import {Text} from '../shared/Text';
+import {DraftList} from './DraftList';
+import {DraftSettings} from './DraftSettings';
+import {ListFailure} from './ListFailure';
+import {useListEditor} from './use-list-editor';
+
+export const EditorScreen = ({route, navigation}: ScreenProps<'EvaluationEditor'>) => {
+    const {lastBatch, drafts} = useAppSelector(selectListDrafts);
+    const editor = useListEditor(route.params?.batch ?? lastBatch);
+    const {draft} = editor;
+    const elsewhere = drafts
+        .filter(
+            ({province, batch, slots}) =>
+                province !== draft.province && batch === draft.batch && slots.length > 0,
+        )
+        .map(({province}) => PROVINCES[province].name)
+        .join('、');
+
+    const footer = (
+        <>
+            <ListFailure error={editor.error} />
+            <View style={styles.buttons}>
+                {draft.slots.length < draft.count && (
+                    <Button
+                        variant="secondary"
+                        label="帮我填"
+                        loading={editor.proposing}
+                        onPress={editor.propose}
+                        style={styles.button}
+                    />
+                )}
+                <Button
+                    label="开始评估"
+                    disabled={draft.slots.length === 0}
+                    loading={editor.evaluating}
+                    onPress={editor.evaluate}
+                    style={styles.button}
+                />
+            </View>
+        </>
+    );
+
+    return (
+        <Screen
+            title="志愿评估"
+            action={{label: '历史', onPress: () => navigation.navigate('EvaluationHistory')}}
+            summary={
+                <DraftSettings
+                    draft={draft}
+                    onBatch={batch => navigation.setParams({batch})}
+                    onCount={count => editor.save({count})}
+                />
+            }
+            footer={footer}>
+            {elsewhere !== '' && draft.slots.length === 0 && (
+                <Notice
+                    message={`之前的志愿表是按${elsewhere}填的。各省的专业和规则不同，这里另起一张；把省份改回去就能继续原来的。`}
+                />
+            )}
+            <DraftList editor={editor} />
+            <Text variant="caption" color="secondary" align="center">
+                {draft.slots.length === 0
+                    ? '也可以在智能填报的结果里点 ＋ 加入，或点「帮我填」先排一份有冲、有稳、有保的。'
+                    : '投档按顺序进行，最想去的放前面。点一行可修改，左滑可删除；草稿会自动保存。'}
+            </Text>
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    buttons: {flexDirection: 'row', gap: spacing.sm},
+    button: {flex: 1},
+});

@@ -1,0 +1,132 @@
+import type {Advice, Evaluation} from '@college-advisor/contract/evaluation-report';
+import {PROVINCES} from '@college-advisor/contract/provinces';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useAppNavigation, useProfile} from '../../app/hooks';
+import {spacing} from '../../config/theme';
+import {shareText} from '../../platform/share';
+import {Button} from '../shared/Button';
+import {Card} from '../shared/Card';
+import {Dialog} from '../shared/Dialog';
+import {MenuRow} from '../shared/MenuRow';
+import {Notice, OfflineCopyNotice} from '../shared/Notice';
+import {Screen} from '../shared/Screen';
+import {showToast} from '../shared/toast';
+import {AdviceCard} from './AdviceCard';
+import {BasisCard} from './BasisCard';
+import {ChangesCard} from './ChangesCard';
+import {ListFailure} from './ListFailure';
+import {reportAsText} from './report-text';
+import {DeleteDialog, RenameDialog} from './ReportDialogs';
+import {SlotResults} from './SlotResults';
+import {useReportActions} from './use-report-actions';
+import {VerdictCard} from './VerdictCard';
+import {warningsOf} from './wording';
+
+const share = async (report: Evaluation) => {
+    const outcome = await shareText(reportAsText(report));
+    if (outcome === 'copied' || outcome === 'failed') {
+        showToast(outcome === 'copied' ? '报告文字已复制' : '没能分享，请重试');
+    }
+};
+
+export const Report = ({report}: {report: Evaluation}) => {
+    const navigation = useAppNavigation();
+    const {province} = report.student;
+    const sameProvince = useProfile().province === province;
+    const actions = useReportActions(report);
+    const [dialog, setDialog] = useState<'rename' | 'delete' | 'replaceDraft' | null>(null);
+    const close = () => setDialog(null);
+
+    const [lead, ...pressing] = report.advice.filter(({severity}) => severity !== 'info');
+    const renderFix = ({fix}: Advice) =>
+        fix &&
+        sameProvince && (
+            <Button
+                compact
+                variant={fix === lead?.fix ? 'primary' : 'secondary'}
+                label={fix.label}
+                loading={actions.busy && actions.lastFix === fix}
+                disabled={actions.busy}
+                onPress={() => actions.evaluateAgain(fix)}
+            />
+        );
+    const edit = () =>
+        actions.wouldReplaceDraft ? setDialog('replaceDraft') : actions.openAsDraft();
+    const replaceDraft = () => {
+        close();
+        actions.openAsDraft();
+    };
+    const footer = sameProvince ? (
+        <>
+            <ListFailure error={actions.error} />
+            <View style={styles.buttons}>
+                <Button variant="secondary" label="修改志愿" onPress={edit} style={styles.button} />
+                <Button
+                    variant="secondary"
+                    label="重新评估"
+                    loading={actions.busy && !actions.lastFix}
+                    disabled={actions.busy}
+                    onPress={actions.evaluateAgain}
+                    style={styles.button}
+                />
+            </View>
+        </>
+    ) : (
+        <Notice
+            message={`这份报告按${PROVINCES[province].name}评估，与现在的考生省份不同，只能查看。`}
+        />
+    );
+
+    return (
+        <Screen
+            title="评估报告"
+            action={{label: '分享', icon: 'share', onPress: () => share(report)}}
+            summary={<VerdictCard report={report}>{lead && renderFix(lead)}</VerdictCard>}
+            footer={footer}>
+            <OfflineCopyNotice data={report} />
+            {warningsOf(report).map(({code, message}) => (
+                <Notice key={code} kind="warning" message={message} />
+            ))}
+            <ChangesCard report={report} />
+            <AdviceCard title="还要注意" advice={pressing} renderFix={renderFix} />
+            <SlotResults report={report} />
+            <AdviceCard
+                title="其他提示"
+                advice={report.advice.filter(({severity}) => severity === 'info')}
+                renderFix={renderFix}
+            />
+            <BasisCard report={report} />
+            <Card flush>
+                <MenuRow
+                    icon="edit"
+                    label="重命名"
+                    detail={report.title}
+                    onPress={() => setDialog('rename')}
+                />
+                <MenuRow
+                    last
+                    icon="trash"
+                    label="删除这份评估"
+                    onPress={() => setDialog('delete')}
+                />
+            </Card>
+            {dialog === 'rename' && <RenameDialog report={report} onClose={close} />}
+            {dialog === 'delete' && (
+                <DeleteDialog report={report} onClose={close} onDeleted={navigation.goBack} />
+            )}
+            <Dialog
+                visible={dialog === 'replaceDraft'}
+                title="替换现在的志愿表？"
+                message="你正在填的志愿表和这份报告不一样，继续会用报告里的志愿替换它。"
+                confirm={{label: '替换', onPress: replaceDraft}}
+                onClose={close}
+            />
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({
+    buttons: {flexDirection: 'row', gap: spacing.sm},
+    button: {flex: 1},
+});

@@ -1,0 +1,145 @@
+import {groupCodeSchema} from '@college-advisor/contract/evaluation';
+import {
+    namedSlotSchema,
+    type NamedProgram,
+    type NamedSlot,
+} from '@college-advisor/contract/evaluation-report';
+import {FlashList} from '@shopify/flash-list';
+import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useSlotOptionsQuery} from '../../api/evaluations';
+import {ruleOf} from '../../app/place-choice';
+import type {Draft} from '../../app/slices/listDraft';
+import {spacing} from '../../config/theme';
+import {Button} from '../shared/Button';
+import {Chip} from '../shared/Chip';
+import {ChipRow} from '../shared/ChipGroup';
+import {SampleNotice} from '../shared/Notice';
+import {SearchBox} from '../shared/SearchBox';
+import {Sheet} from '../shared/Sheet';
+import {Text} from '../shared/Text';
+import {ToggleRow} from '../shared/ToggleRow';
+import {useForm} from '../shared/use-form';
+import {GroupField} from './GroupField';
+import {NoPrograms} from './NoPrograms';
+import {ProgramOption} from './ProgramOption';
+
+const formSchema = namedSlotSchema.extend({groupCode: groupCodeSchema.nullable()});
+/** A shorter list is quicker to read than to search. */
+const SEARCHABLE_FROM = 9;
+
+interface Props {
+    title: string;
+    draft: Draft;
+    slot: NamedSlot;
+    onReplace: () => void;
+    /** Null removes the slot. */
+    onFinish: (slot: NamedSlot | null) => void;
+}
+
+/** However the sheet is closed, what was chosen is kept. */
+export const SlotForm = ({title, draft, slot, onReplace, onFinish}: Props) => {
+    const {unit, programsPerChoice: limit, reassignment} = ruleOf(draft);
+    const query = useSlotOptionsQuery({batch: draft.batch, institutionId: slot.institutionId});
+    const {groups = [], programs: offered = [], sample} = query.currentData ?? {};
+    const [keyword, setKeyword] = useState('');
+    const form = useForm({
+        initialValues: {...slot, groupCode: slot.groupCode ?? ''},
+        schema: formSchema,
+        toInput: values => ({...values, groupCode: values.groupCode.trim() || null}),
+        onSubmit: onFinish,
+    });
+
+    const {programs, groupCode, acceptsReassignment} = form.values;
+    const isChosen = (code: string) => programs.some(program => program.code === code);
+    const toggle = ({code, name}: NamedProgram) => {
+        const others = limit === 1 ? [] : programs.filter(program => program.code !== code);
+        void form.setFieldValue('programs', isChosen(code) ? others : [...others, {code, name}]);
+    };
+    const shown = offered
+        .filter(
+            program => !groupCode || !program.groupCode || program.groupCode === groupCode.trim(),
+        )
+        .filter(({name}) => name.includes(keyword));
+
+    const header = (
+        <View style={styles.header}>
+            <View style={styles.row}>
+                <Text variant="title" style={styles.fill}>
+                    {slot.institutionName}
+                </Text>
+                <Button variant="text" compact label="更换院校" onPress={onReplace} />
+            </View>
+            {reassignment && (
+                <ToggleRow
+                    label="服从调剂"
+                    hint="所选专业都没录上时，接受分到其他专业；不服从会被退档。"
+                    value={acceptsReassignment !== false}
+                    onChange={value => form.setFieldValue('acceptsReassignment', value)}
+                />
+            )}
+            {unit === 'group' && <GroupField groups={groups} field={form.field('groupCode')} />}
+            <Text bold color="secondary">
+                {limit === 1
+                    ? '专业（选 1 个）'
+                    : `专业（已选 ${programs.length} 个，最多 ${limit} 个）`}
+            </Text>
+            {programs.length > 0 && (
+                <ChipRow>
+                    {programs.map(program => (
+                        <Chip
+                            key={program.code}
+                            icon="close"
+                            label={program.name}
+                            accessibilityLabel={`去掉${program.name}`}
+                            onPress={() => toggle(program)}
+                        />
+                    ))}
+                </ChipRow>
+            )}
+            <SampleNotice sample={sample} />
+            {offered.length >= SEARCHABLE_FROM && (
+                <SearchBox
+                    placeholder="搜索专业"
+                    surface="card"
+                    value={keyword}
+                    onChange={setKeyword}
+                />
+            )}
+        </View>
+    );
+    const footer = (
+        <View style={styles.row}>
+            <Button variant="danger" label="删除" onPress={() => onFinish(null)} />
+            <Button label="完成" onPress={form.submitForm} style={styles.fill} />
+        </View>
+    );
+
+    return (
+        <Sheet visible scroll={false} title={title} footer={footer} onClose={form.submitForm}>
+            <FlashList
+                data={shown}
+                extraData={programs}
+                keyExtractor={({code}) => code}
+                keyboardShouldPersistTaps="handled"
+                maintainVisibleContentPosition={{disabled: true}}
+                ListHeaderComponent={header}
+                ListEmptyComponent={<NoPrograms query={query} />}
+                renderItem={({item}) => (
+                    <ProgramOption
+                        program={item}
+                        chosen={isChosen(item.code)}
+                        disabled={limit > 1 && programs.length >= limit && !isChosen(item.code)}
+                        onPress={() => toggle(item)}
+                    />
+                )}
+            />
+        </Sheet>
+    );
+};
+
+const styles = StyleSheet.create({
+    header: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+    fill: {flex: 1},
+});
