@@ -22,9 +22,15 @@ describe('the HTTP layer', () => {
         expect([reply.statusCode, reply.json().code]).toEqual([status, code]);
     });
 
-    it('takes an empty body that is labelled as JSON', async () => {
-        expect((await inject({method: 'DELETE', url: '/account'})).statusCode).toBe(204);
-    });
+    it.each(['application/json', 'application/x-www-form-urlencoded'])(
+        'takes an empty body labelled %s',
+        async type => {
+            expect(
+                (await inject({method: 'DELETE', url: '/account', headers: {'content-type': type}}))
+                    .statusCode,
+            ).toBe(204);
+        },
+    );
 
     it('compresses a catalogue read, and answers 304 when it has not changed', async () => {
         const first = await inject({url: '/institutions', headers: {'accept-encoding': 'gzip'}});
