@@ -1,5 +1,5 @@
 import {BILLING_NOT_SET_UP, type Product} from '@college-advisor/contract/vip';
-import {useEffect, useState} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useProductsQuery} from '../../api/vip';
 import {useAccount} from '../../app/hooks';
 import {Button} from '../shared/Button';
@@ -19,6 +19,8 @@ interface Props {
     onDelivered: () => void;
     /** Shown in place of the products while the server cannot verify a store's receipts. */
     unavailable?: string;
+    /** Goes between the products and the buy button. */
+    children?: ReactNode;
 }
 
 /** The products of one kind, with their buy and restore buttons. */
@@ -27,6 +29,7 @@ export const Checkout = ({
     referrerCode,
     onDelivered,
     unavailable = BILLING_NOT_SET_UP,
+    children,
 }: Props) => {
     const query = useProductsQuery();
     const {vip} = useAccount();
@@ -55,6 +58,7 @@ export const Checkout = ({
                             chosen={chosen}
                             onChoose={product => setDays(product.days)}
                         />
+                        {children}
                         <ChipChoice
                             label="测试支付的结果（不会扣款）"
                             options={TEST_OUTCOMES}

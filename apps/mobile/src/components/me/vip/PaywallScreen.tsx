@@ -1,14 +1,6 @@
-import {
-    redeemRequestSchema,
-    referrerCodeRequestSchema,
-    VOUCHER_LENGTH,
-} from '@college-advisor/contract/vip';
+import {redeemRequestSchema, VOUCHER_LENGTH} from '@college-advisor/contract/vip';
 import {useState} from 'react';
-import {
-    useCheckReferrerCodeMutation,
-    useProductsQuery,
-    useRedeemVoucherMutation,
-} from '../../../api/vip';
+import {useRedeemVoucherMutation} from '../../../api/vip';
 import {useAccount} from '../../../app/hooks';
 import type {ScreenProps} from '../../../config/routes/root';
 import {Card} from '../../shared/Card';
@@ -19,12 +11,11 @@ import {Checkout} from '../Checkout';
 import {CodeForm} from '../CodeForm';
 import {describeVip} from '../wording';
 import {Benefits} from './Benefits';
+import {ReferrerCodeEntry} from './ReferrerCodeEntry';
 
 export const PaywallScreen = ({route, navigation}: ScreenProps<'Paywall'>) => {
     const account = useAccount();
-    const canBuy = useProductsQuery().data?.billing === 'test';
     const [redeem] = useRedeemVoucherMutation();
-    const [checkReferrerCode] = useCheckReferrerCodeMutation();
     const [referrerCode, setReferrerCode] = useState<string>();
     const reason = route.params?.reason;
 
@@ -46,25 +37,9 @@ export const PaywallScreen = ({route, navigation}: ScreenProps<'Paywall'>) => {
                 <Checkout
                     kind={referrerCode ? 'referral' : 'vip'}
                     referrerCode={referrerCode}
-                    onDelivered={finish}
-                />
-                {referrerCode ? (
-                    <Notice kind="success" message={`已使用推荐码 ${referrerCode}，上面是优惠价`} />
-                ) : null}
-                {canBuy && !referrerCode && (
-                    <CodeForm
-                        name="referrerCode"
-                        schema={referrerCodeRequestSchema}
-                        label="推荐码（选填）"
-                        placeholder="有推荐码可享优惠"
-                        action="使用推荐码"
-                        onSubmit={input =>
-                            checkReferrerCode(input)
-                                .unwrap()
-                                .then(() => setReferrerCode(input.referrerCode))
-                        }
-                    />
-                )}
+                    onDelivered={finish}>
+                    <ReferrerCodeEntry code={referrerCode} onAccepted={setReferrerCode} />
+                </Checkout>
             </Card>
             <Card title="用兑换码开通">
                 <CodeForm

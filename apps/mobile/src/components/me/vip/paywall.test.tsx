@@ -53,7 +53,8 @@ test("an approved referrer's code lowers the price, and the use is recorded", as
     await referrer.post('/referrers', {name: '申请人', phone: '13800000000'});
     const code = await app.server.run('operator', 'approveReferrer', referrer.userId);
     await app.open({screen: 'Paywall'});
-    await typeInto('推荐码（选填）', code);
+    await press('有推荐码？可享优惠');
+    await typeInto('推荐码', code);
     await press('使用推荐码');
     await press('支付 ¥27');
     await screen.findByText('VIP 已到账');
