@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {listOf} from './inputs';
+import {searchRowSchema} from './institution-search';
 import {institutionSummarySchema} from './institution-traits';
 import {institutionProgramsSchema} from './offerings';
 import {institutionRatingsSchema} from './ratings';
@@ -56,5 +57,7 @@ export const institutionDetailSchema = z.object({
 export type InstitutionDetail = z.infer<typeof institutionDetailSchema>;
 
 /** In the order that they were saved. */
-export const comparisonSchema = listOf(institutionDetailSchema);
+export const comparisonSchema = listOf(
+    institutionDetailSchema.extend({line: searchRowSchema.shape.line}),
+).extend({sample: z.boolean()});
 export type Comparison = z.infer<typeof comparisonSchema>;

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {idSchema, listOf, manyOf, pagingSchema} from './inputs';
 import {institutionRowSchema} from './institution-search';
 import {institutionFiltersSchema} from './institution-traits';
-import {programLevelSchema} from './programs';
+import {programSummarySchema} from './programs';
 
 export const MAX_PROGRAMS_AT_ONCE = 3;
 
@@ -47,7 +47,9 @@ export type OfferingList = z.infer<typeof offeringListSchema>;
 /** Everything that one institution is known to teach or admit to. */
 export const institutionProgramsSchema = z.object({
     programs: z.array(
-        offerSchema.extend({level: programLevelSchema, discipline: z.string().nullable()}),
+        offerSchema.extend(
+            programSummarySchema.pick({level: true, discipline: true, category: true}).shape,
+        ),
     ),
     degreePoints: z.array(offerSchema),
     /** Published names that are not catalogue programs, such as 计算机类 and 工科试验班. */

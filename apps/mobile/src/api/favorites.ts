@@ -18,7 +18,7 @@ export const {useFavoritesQuery, useComparisonQuery, useSetMembershipMutation} =
             }),
             comparison: build.query<Comparison, void>({
                 query: () => ({url: '/comparison', schema: comparisonSchema}),
-                providesTags: ['Favorites', 'Vip'],
+                providesTags: ['Favorites', 'Vip', 'Profile'],
             }),
             setMembership: build.mutation<null, Membership>({
                 query: ({list, institutionId, member}) =>

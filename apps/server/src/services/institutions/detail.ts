@@ -4,12 +4,14 @@ import {
     type InstitutionDetail,
 } from '@college-advisor/contract/institution-detail';
 import {requireVip, type Caller} from '../accounts/caller';
+import {readProfile} from '../accounts/profile';
 import {loadCatalogue, requireInstitution, textList} from '../catalogue';
 import type {Context} from '../context';
 import {readFavorites} from '../favorites/favorites';
 import {readInstitutionPrograms} from '../programs/institution-programs';
 import {institutionRatings} from '../ratings/institution-ratings';
 import {loadDirectory} from './directory';
+import {loadLatestLines} from './latest-lines';
 
 const isHttps = (address: string): boolean =>
     URL.canParse(address) && new URL(address).protocol === 'https:';
@@ -41,6 +43,12 @@ export const readInstitution = async (context: Context, id: string): Promise<Ins
 export const readComparison = async (context: Context, caller: Caller): Promise<Comparison> => {
     requireVip(caller, '院校对比');
     const chosen = (await readFavorites(context, caller)).items.filter(({compared}) => compared);
-    const items = await Promise.all(chosen.reverse().map(({id}) => readInstitution(context, id)));
-    return {items, total: items.length};
+    const lines = await loadLatestLines(context, await readProfile(context, caller.userId));
+    const items = await Promise.all(
+        chosen.reverse().map(async favorite => ({
+            ...(await readInstitution(context, favorite.id)),
+            line: lines.lineOf(favorite),
+        })),
+    );
+    return {items, total: items.length, sample: lines.sample};
 };

@@ -17,7 +17,10 @@ const latestLine = (open: OpenMarket, id: string): CutOff | null => {
 };
 
 /** The last point of each institution's score chart, in the batch of its own level. */
-export const loadLatestLines = async (context: Context, profile: Profile) => {
+export const loadLatestLines = async (context: Context, profile: Profile | null) => {
+    if (!profile) {
+        return {sample: false, lineOf: () => null};
+    }
     const bachelor = await loadMarket(context, profile, 'bachelor');
     const junior = await loadMarket(context, profile, 'junior');
     return {

@@ -42,9 +42,9 @@ export const searchInstitutions = async (
     const profile = await (byScore
         ? requireProfile(context, caller)
         : readProfile(context, caller.userId));
-    const lines = profile && (await loadLatestLines(context, profile));
+    const lines = await loadLatestLines(context, profile);
     const inRange = ({summary}: DirectoryEntry) => {
-        const score = lines?.lineOf(summary)?.minScore ?? null;
+        const score = lines.lineOf(summary)?.minScore ?? null;
         return score !== null && score >= minScore && score <= maxScore;
     };
     const found = findInstitutions((await loadDirectory(context)).values(), query).filter(
@@ -55,9 +55,9 @@ export const searchInstitutions = async (
         items: items.map(entry => ({
             ...entry.summary,
             reasons: reasonsFor(entry, query),
-            line: lines?.lineOf(entry.summary) ?? null,
+            line: lines.lineOf(entry.summary),
         })),
         total,
-        sample: lines?.sample ?? false,
+        sample: lines.sample,
     };
 };

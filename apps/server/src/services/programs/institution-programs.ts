@@ -44,6 +44,7 @@ export const readInstitutionPrograms = async (
                 ...listedOffer(summary, listed.get(summary.code) ?? []),
                 level: summary.level,
                 discipline: summary.discipline,
+                category: summary.category,
                 lastYear: byProgram.get(summary.code) ?? null,
             })),
         degreePoints: [...listed]

@@ -1,0 +1,101 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors, radii, spacing} from '../../../config/theme';
+import {Text} from '../Text';
+import {usePullToRefresh} from '../use-pull-to-refresh';
+
+export interface Section<Item> {
+    title: string;
+    note?: string;
+    items: Item[];
+}
+
+interface Props<Item> {
+    /** Those without items are left out. */
+    sections: Section<Item>[];
+    renderItem: (item: Item, last: boolean) => ReactElement;
+    header?: ReactNode;
+    empty?: ReactElement;
+    onRefresh?: () => unknown;
+}
+
+type Row<Item> = {key: string} & ({section: Section<Item>} | {item: Item; last: boolean});
+
+const rowsOf = <Item,>(section: Section<Item>): Row<Item>[] => [
+    {key: section.title, section},
+    ...section.items.map((item, index) => ({
+        key: `${section.title}/${index}`,
+        item,
+        last: index === section.items.length - 1,
+    })),
+];
+
+const Heading = ({title, note}: Pick<Section<unknown>, 'title' | 'note'>) => (
+    <View style={[styles.row, styles.heading]}>
+        <Text role="heading" aria-level={2} variant="section">
+            {title}
+        </Text>
+        {note ? (
+            <Text variant="caption" color="secondary">
+                {note}
+            </Text>
+        ) : null}
+    </View>
+);
+
+/** Titled cards of rows, virtualised as one list. */
+export const SectionedList = <Item,>({
+    sections,
+    renderItem,
+    header,
+    empty,
+    onRefresh,
+}: Props<Item>) => {
+    const refresh = usePullToRefresh(onRefresh);
+    const rows = useMemo(
+        () => sections.filter(({items}) => items.length > 0).flatMap(rowsOf),
+        [sections],
+    );
+    return (
+        <FlashList
+            {...refresh}
+            tabIndex={0}
+            data={rows}
+            keyExtractor={row => row.key}
+            getItemType={row => ('section' in row ? 'heading' : 'item')}
+            renderItem={({item: row}) =>
+                'section' in row ? (
+                    <Heading {...row.section} />
+                ) : (
+                    <View style={[styles.row, row.last && styles.last]}>
+                        {renderItem(row.item, row.last)}
+                    </View>
+                )
+            }
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{disabled: true}}
+            ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+            ListEmptyComponent={empty}
+            contentContainerStyle={styles.content}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    content: {paddingBottom: spacing.lg},
+    header: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md},
+    row: {marginHorizontal: spacing.lg, backgroundColor: colors.card},
+    heading: {
+        marginTop: spacing.md,
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.md,
+        borderTopLeftRadius: radii.card,
+        borderTopRightRadius: radii.card,
+    },
+    last: {
+        borderBottomLeftRadius: radii.card,
+        borderBottomRightRadius: radii.card,
+        overflow: 'hidden',
+    },
+});

@@ -1,0 +1,4 @@
+export type ProgramRoutes = {
+    Program: {code: string};
+    Offerings: {programs: {code: string; name: string}[]};
+};
