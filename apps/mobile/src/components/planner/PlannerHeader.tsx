@@ -57,12 +57,12 @@ export const PlannerHeader = ({prediction, rankRequest}: Props) => {
 
 const styles = StyleSheet.create({
     below: {
-        gap: spacing.xs,
+        gap: spacing.sm,
         paddingHorizontal: spacing.lg,
         paddingTop: spacing.sm,
         paddingBottom: spacing.md,
     },
-    notes: {flexDirection: 'row', alignItems: 'center'},
+    notes: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
     fill: {flex: 1},
     link: {paddingHorizontal: spacing.xs},
 });

@@ -8,6 +8,7 @@ import {useAppNavigation} from '../../app/hooks';
 import {useListCount} from '../../app/useAddToList';
 import {spacing} from '../../config/theme';
 import {CardSlice} from '../shared/CardSlice';
+import {EmptyState} from '../shared/EmptyState';
 import {QueryState} from '../shared/QueryState';
 import {Screen} from '../shared/Screen';
 import {usePullToRefresh} from '../shared/use-pull-to-refresh';
@@ -77,7 +78,13 @@ export const PlannerScreen = () => {
                     />
                 }
                 ListEmptyComponent={
-                    rankRequest ? null : (
+                    rankRequest ? (
+                        <EmptyState
+                            icon="target"
+                            title="看看能上哪些大学"
+                            message="填好成绩后，院校和专业会按把握大小分成七档。"
+                        />
+                    ) : (
                         <View style={styles.state}>
                             <QueryState query={query}>
                                 {() => <NoResults otherwise={NOTHING} />}

@@ -37,7 +37,7 @@ const useFigures = ({batch, standing}: Props) => {
     const lowest = lines.length > 1 ? '最低' : '';
     return [
         {
-            label: joinDetails(PROVINCES[province].name, TRACK_NAMES[track]),
+            label: `${PROVINCES[province].name}${TRACK_NAMES[track]}分数`,
             value: scoreMode === 'real' ? realScore : estScore,
         },
         {

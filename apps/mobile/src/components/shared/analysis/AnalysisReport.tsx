@@ -35,7 +35,7 @@ const Overview = ({analysis}: {analysis: Analysis}) => {
             {line ? (
                 <>
                     <Verdict analysis={analysis} line={line} />
-                    <CutOffChart analysis={analysis} line={line} />
+                    {line.years.length > 1 && <CutOffChart analysis={analysis} line={line} />}
                     <Working analysis={analysis} line={line} />
                     <Explanations notices={notices} />
                 </>

@@ -47,13 +47,6 @@ export const Explanations = ({notices}: {notices: ServerNotice[]}) => {
     );
 };
 
-export const NoticeList = ({notices}: {notices: ServerNotice[]}) => (
-    <>
-        <Warnings notices={notices} />
-        <Explanations notices={notices} />
-    </>
-);
-
 const styles = StyleSheet.create({
     summary: {
         flexDirection: 'row',
