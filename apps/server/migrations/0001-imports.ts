@@ -5,6 +5,14 @@ export const up = async (db: Schema): Promise<void> => {
         id: primaryKey('integer'),
         importedAt: required('text'),
         source: required('text'),
+        fileName: required('text'),
+        tableName: required('text'),
+        rowCount: required('integer'),
+        undoneAt: 'text',
+    });
+    await createTable(db, 'importRevision', {
+        id: primaryKey('integer'),
+        revision: required('text'),
     });
     await createTable(db, 'dataVersions', {
         scope: primaryKey('text'),

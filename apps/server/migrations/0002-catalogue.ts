@@ -1,8 +1,8 @@
-import {createIndex, createTable, primaryKey, required, type Schema} from './columns';
+import {createIndex, primaryKey, required, type Schema} from './columns';
+import {createImportedTable} from './imported-table';
 
 export const up = async (db: Schema): Promise<void> => {
-    await createTable(db, 'institutions', {
-        importId: required('integer'),
+    await createImportedTable(db, 'institutions', {
         id: primaryKey('text'),
         name: required('text'),
         moeCode: 'text',
@@ -40,14 +40,12 @@ export const up = async (db: Schema): Promise<void> => {
         abroadRate: 'double precision',
         metricsSource: 'text',
     });
-    await createTable(db, 'institutionNames', {
-        importId: required('integer'),
+    await createImportedTable(db, 'institutionNames', {
         name: required('text'),
         institutionId: required('text'),
         kind: required('text'),
     });
-    await createTable(db, 'programs', {
-        importId: required('integer'),
+    await createImportedTable(db, 'programs', {
         code: primaryKey('text'),
         name: required('text'),
         level: required('text'),
@@ -63,15 +61,13 @@ export const up = async (db: Schema): Promise<void> => {
         careers: 'text',
         detail: 'text',
     });
-    await createTable(db, 'graduateDisciplines', {
-        importId: required('integer'),
+    await createImportedTable(db, 'graduateDisciplines', {
         code: primaryKey('text'),
         name: required('text'),
         discipline: 'text',
         kind: 'text',
     });
-    await createTable(db, 'institutionPrograms', {
-        importId: required('integer'),
+    await createImportedTable(db, 'institutionPrograms', {
         institutionId: required('text'),
         programCode: required('text'),
         programName: 'text',
@@ -79,15 +75,13 @@ export const up = async (db: Schema): Promise<void> => {
         department: 'text',
     });
     await createIndex(db, 'institutionPrograms', ['institutionId']);
-    await createTable(db, 'firstClassDisciplines', {
-        importId: required('integer'),
+    await createImportedTable(db, 'firstClassDisciplines', {
         institutionId: required('text'),
         discipline: 'text',
         department: 'text',
         note: 'text',
     });
-    await createTable(db, 'doubleHighGroups', {
-        importId: required('integer'),
+    await createImportedTable(db, 'doubleHighGroups', {
         institutionId: required('text'),
         tier: 'text',
         programGroup: required('text'),

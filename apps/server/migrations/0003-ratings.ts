@@ -1,8 +1,8 @@
-import {createIndex, createTable, required, type Schema} from './columns';
+import {createIndex, required, type Schema} from './columns';
+import {createImportedTable} from './imported-table';
 
 export const up = async (db: Schema): Promise<void> => {
-    await createTable(db, 'disciplineEvaluations', {
-        importId: required('integer'),
+    await createImportedTable(db, 'disciplineEvaluations', {
         round: required('integer'),
         disciplineCode: required('text'),
         discipline: required('text'),
@@ -11,33 +11,32 @@ export const up = async (db: Schema): Promise<void> => {
         grade: required('text'),
     });
     await createIndex(db, 'disciplineEvaluations', ['institutionId']);
-    await createTable(db, 'rankings', {
-        importId: required('integer'),
+    await createImportedTable(db, 'rankings', {
         ranking: required('text'),
         year: required('integer'),
         institutionId: required('text'),
         rank: required('text'),
         score: 'text',
+        publishedName: 'text',
         scope: required('text'),
         overallRank: 'integer',
     });
     await createIndex(db, 'rankings', ['ranking', 'year', 'scope']);
     await createIndex(db, 'rankings', ['institutionId']);
-    await createTable(db, 'subjectRankings', {
-        importId: required('integer'),
+    await createImportedTable(db, 'subjectRankings', {
         ranking: required('text'),
         year: required('integer'),
         institutionId: required('text'),
         rank: required('text'),
         score: 'text',
+        publishedName: 'text',
         subjectCode: 'text',
         subject: required('text'),
         tier: 'text',
     });
     await createIndex(db, 'subjectRankings', ['ranking', 'year', 'subject']);
     await createIndex(db, 'subjectRankings', ['institutionId']);
-    await createTable(db, 'cityRankings', {
-        importId: required('integer'),
+    await createImportedTable(db, 'cityRankings', {
         ranking: required('text'),
         year: required('integer'),
         city: required('text'),

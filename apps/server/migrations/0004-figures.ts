@@ -1,8 +1,8 @@
 import {createIndex, createTable, createUniqueIndex, required, type Schema} from './columns';
+import {createImportedTable} from './imported-table';
 
 export const up = async (db: Schema): Promise<void> => {
-    await createTable(db, 'admissionLines', {
-        importId: required('integer'),
+    await createImportedTable(db, 'admissionLines', {
         province: required('text'),
         year: required('integer'),
         track: required('text'),
@@ -18,11 +18,12 @@ export const up = async (db: Schema): Promise<void> => {
         minScore: 'integer',
         avgScore: 'double precision',
         minRank: 'integer',
+        lineKey: 'text',
+        batchPart: 'text',
     });
     await createIndex(db, 'admissionLines', ['province', 'year', 'track']);
-    await createIndex(db, 'admissionLines', ['province', 'institutionId']);
-    await createTable(db, 'scoreRanks', {
-        importId: required('integer'),
+    await createIndex(db, 'admissionLines', ['province', 'institutionId', 'year']);
+    await createImportedTable(db, 'scoreRanks', {
         province: required('text'),
         year: required('integer'),
         track: required('text'),
@@ -30,8 +31,7 @@ export const up = async (db: Schema): Promise<void> => {
         cumulativeRank: required('integer'),
     });
     await createIndex(db, 'scoreRanks', ['province', 'year', 'track']);
-    await createTable(db, 'batchLines', {
-        importId: required('integer'),
+    await createImportedTable(db, 'batchLines', {
         province: required('text'),
         year: required('integer'),
         track: required('text'),
@@ -41,8 +41,9 @@ export const up = async (db: Schema): Promise<void> => {
     await createTable(db, 'offerings', {
         institutionId: required('text'),
         programName: required('text'),
+        batch: ['text', column => column.notNull().defaultTo('unknown')],
         lastYear: required('integer'),
     });
-    await createUniqueIndex(db, 'offerings', ['institutionId', 'programName']);
+    await createUniqueIndex(db, 'offerings', ['institutionId', 'programName', 'batch']);
     await createIndex(db, 'offerings', ['programName']);
 };

@@ -1,3 +1,6 @@
 import type {Command} from 'commander';
+import {addImportCommand} from './data-import';
 
-export const addDataCommands = (_program: Command): void => {};
+export const addDataCommands = (program: Command): void => {
+    addImportCommand(program);
+};

@@ -6,6 +6,8 @@ export const foldInstitutionName = (name: string): string =>
         .replace(/[\]】〕}]/gu, ')')
         .replace(/[\s\p{Cf}]/gu, '');
 
-/** Equal for spellings that differ only in brackets, width, letter case or white space. */
+/** Equal for spellings that differ only in brackets, width, case, spaces or the army's prefix. */
 export const institutionKey = (name: string): string =>
-    foldInstitutionName(name).replace(/[()]/gu, '').toLowerCase();
+    foldInstitutionName(name)
+        .replace(/[()]|^(中国人民)?解放军/gu, '')
+        .toLowerCase();

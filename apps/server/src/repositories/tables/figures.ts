@@ -1,4 +1,4 @@
-import type {Track} from '@college-advisor/contract/enums';
+import type {Batch, Track} from '@college-advisor/contract/enums';
 import type {ProvinceCode} from '@college-advisor/contract/provinces';
 import type {Imported} from './imports';
 
@@ -24,6 +24,9 @@ export interface AdmissionLineTable extends ProvincialRow {
     minScore: number | null;
     avgScore: number | null;
     minRank: number | null;
+    /** The importer's own: equal where two sources give one line. */
+    lineKey?: string | null;
+    batchPart?: string | null;
 }
 
 export interface ScoreRankTable extends ProvincialRow {
@@ -41,6 +44,8 @@ export interface OfferingTable {
     institutionId: string;
     /** Without bracketed suffixes. */
     programName: string;
+    /** Unknown where the published batch holds both levels. */
+    batch: Batch | 'unknown';
     lastYear: number;
 }
 

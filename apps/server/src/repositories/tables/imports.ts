@@ -8,7 +8,18 @@ export interface Imported {
 export interface ImportTable {
     id: number;
     importedAt: string;
+    /** The file's path, or what the operator said of its origin. */
     source: string;
+    fileName: string;
+    tableName: string;
+    rowCount: number;
+    undoneAt: string | null;
+}
+
+/** One row. A change is worked out before its transaction, and commits only if this has not moved. */
+export interface ImportRevisionTable {
+    id: number;
+    revision: string;
 }
 
 export interface DataVersionTable {
@@ -18,5 +29,6 @@ export interface DataVersionTable {
 
 export interface ImportTables {
     imports: ImportTable;
+    importRevision: ImportRevisionTable;
     dataVersions: DataVersionTable;
 }

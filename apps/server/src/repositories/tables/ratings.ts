@@ -19,6 +19,8 @@ interface RankedRow extends Imported {
     /** As published: `12`, `=47`, `201-250`, `财1`. */
     rank: string;
     score: string | null;
+    /** The name that was ranked, where it differs from today's. */
+    publishedName?: string | null;
 }
 
 export interface RankingTable extends RankedRow {

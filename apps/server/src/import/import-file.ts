@@ -1,0 +1,106 @@
+import {basename, resolve} from 'node:path';
+import type {Database} from '../repositories/database';
+import {matchesStaged, NEVER} from '../repositories/imports/conditions';
+import type {DataTable} from '../repositories/imports/data-tables';
+import {listImports, readRevision, recordImport} from '../repositories/imports/history';
+import {copyStaged, retireRows} from '../repositories/imports/replacement';
+import type {Context} from '../services/context';
+import {commitChange, retryIfOvertaken} from './commit';
+import {Draft} from './draft';
+import {openSheets} from './files/open-sheets';
+import {chooseTables} from './layout/choose-tables';
+import type {Layout} from './layout/layout';
+import {Notes} from './notes';
+import type {ImportOptions} from './options';
+import {changesAnything, planImport, type Counts, type Plan} from './plan';
+import {readFile, type OpenFile, type UnmatchedName} from './read-file';
+
+export interface FileReport {
+    path: string;
+    layouts: Layout[];
+    /** Null after a dry run, and where the file changed nothing. */
+    importId: number | null;
+    rowsRead: number;
+    counts: Partial<Record<DataTable, Counts>>;
+    preview: object[];
+    notes: string[];
+    unmatched: UnmatchedName[];
+}
+
+export const openFile = async (path: string, options: ImportOptions): Promise<OpenFile> => {
+    const notes = new Notes();
+    return {path, notes, layouts: chooseTables(await openSheets(path), options, notes)};
+};
+
+const writeTables = async (trx: Database, plan: Plan, importId: number): Promise<void> => {
+    for (const {stage, dropped, counts} of plan.tables.filter(table =>
+        changesAnything(table.counts),
+    )) {
+        await retireRows(trx, stage, dropped, importId);
+        await retireRows(
+            trx,
+            stage,
+            counts.replaced + counts.unchanged > 0 ? matchesStaged(stage) : NEVER,
+            importId,
+        );
+        await copyStaged(trx, stage, importId);
+    }
+};
+
+const importOnce = async (
+    {db, now}: Pick<Context, 'db' | 'now'>,
+    path: string,
+    options: ImportOptions,
+    onProgress: (share: number) => void,
+): Promise<FileReport> => {
+    const file = await openFile(path, options);
+    const {table} = file.layouts[0]!.kind;
+    const fileName = basename(path);
+    const revision = await readRevision(db);
+    const draft = new Draft(db);
+    try {
+        const {rowsRead, unmatched} = await readFile(db, file, draft, options, onProgress);
+        const plan = await planImport(db, draft, {table, fileName, replaces: options.replaces});
+        const id = ((await listImports(db)).at(-1)?.id ?? 0) + 1;
+        const commits = !options.dryRun && plan.scopes.size > 0;
+        if (commits) {
+            await commitChange(db, {...plan, revision}, async trx => {
+                await recordImport(trx, {
+                    id,
+                    importedAt: now().toISOString(),
+                    source: options.source ?? resolve(path),
+                    fileName,
+                    tableName: table,
+                    rowCount: rowsRead,
+                    undoneAt: null,
+                });
+                await writeTables(trx, plan, id);
+            });
+        }
+        return {
+            path,
+            layouts: file.layouts,
+            importId: commits ? id : null,
+            rowsRead,
+            counts: Object.fromEntries(plan.tables.map(({stage, counts}) => [stage.table, counts])),
+            preview: draft.preview.get(table) ?? [],
+            notes: file.notes.list(),
+            unmatched,
+        };
+    } finally {
+        await draft.discard();
+    }
+};
+
+/** Loads one file, wholly or not at all. */
+export const importFile = (
+    context: Context,
+    path: string,
+    options: ImportOptions,
+    onProgress: (share: number) => void,
+): Promise<FileReport> =>
+    context.db
+        .connection()
+        .execute(db =>
+            retryIfOvertaken(() => importOnce({...context, db}, path, options, onProgress)),
+        );

@@ -1,0 +1,159 @@
+import {parseRank} from '@college-advisor/core/ratings/published-rank';
+import {asCount, asYear} from '../cells/numbers';
+import {asCity, asSubjectCode} from '../cells/terms';
+import {asName, squeezed} from '../cells/text';
+import type {Institution} from '../institutions/directory';
+import type {Row} from '../layout/row';
+import {isWorldRanking, WORLD_SCOPE} from '../layout/title-facts';
+import {BadCell} from '../problem';
+import {
+    INSTITUTION_FIELDS,
+    institutionsOf,
+    nameIfChanged,
+    publishedNameOf,
+} from './rated-institution';
+import {FIT, fitsIf, type Session, type TableKind} from './table-kind';
+
+const WHOLE_LIST = '总榜';
+const MAINLAND =
+    /^(china|china\(mainland\)|mainlandchina|chinamainland|cn|chn|中国|中国大陆|中国内地)$/iu;
+
+const asPublishedRank = (text: string): string => {
+    const rank = squeezed(text)
+        .replace(/[.,]0{1,2}$|^#|,(?=\d{3})/gu, '')
+        .replace(/[–—~]/u, '-');
+    if (!parseRank(rank) && !/^(reporter|unranked|未上榜)$/iu.test(rank)) {
+        throw new BadCell('is not a rank such as 12, =47, 201-250, 500+ or 财1');
+    }
+    return rank;
+};
+
+/** A score or a band of scores, spelled one way however the sheet had formatted it. */
+const asPoints = (text: string): string => {
+    const points = squeezed(text)
+        .replace(/,(?=\d{3}(\.|$))/u, '')
+        .replace(/,/gu, '.');
+    return /^\d+\.\d+$/u.test(points) ? String(Number(Number(points).toFixed(6))) : points;
+};
+
+const exactRank = (text: string): number | null => {
+    const span = parseRank(asPublishedRank(text));
+    return span && span.from === span.to ? span.from : null;
+};
+
+const editionOf = (row: Row) => ({
+    ranking: row.fact('ranking', asName),
+    year: row.fact('year', asYear),
+});
+
+/** A world ranking must not fill the catalogue with foreign universities. */
+const rankedInstitutions = (row: Row, isWorld: boolean, session: Session): Institution[] => {
+    const {directory, notes} = session;
+    const name = publishedNameOf(row);
+    const isMainland = row.read('country', text => MAINLAND.test(squeezed(text)));
+    if (isMainland === false) {
+        notes.tally('outside mainland China passed over', () => name);
+        return [];
+    }
+    const isChinese = /\p{Script=Han}/u.test(name);
+    if (isChinese && (isMainland || !isWorld || row.has('moeCode'))) {
+        return institutionsOf(row, session);
+    }
+    const known =
+        directory.withCode(row.read('moeCode', squeezed)) ?? directory.withEnglishName(name);
+    if (!known && isMainland) {
+        notes.say(
+            `Passed over ${name}: no one institution has this English name; give it an alias.`,
+        );
+    } else if (!known) {
+        notes.tally('passed over, since no institution has the name', () => name);
+    }
+    return known ? [known] : [];
+};
+
+const rankedRows = (row: Row, isWorld: boolean, session: Session) => {
+    const common = {
+        ...editionOf(row),
+        rank: row.need('rank', asPublishedRank),
+        score: row.read('points', asPoints),
+    };
+    const name = publishedNameOf(row);
+    return rankedInstitutions(row, isWorld, session).map(institution => ({
+        ...common,
+        institutionId: institution.id,
+        publishedName: /\p{Script=Han}/u.test(name) ? nameIfChanged(name, institution) : null,
+    }));
+};
+
+const scopeOf = (row: Row, {notes}: Session): string => {
+    const given = row.read('scope', asName) ?? row.facts.scope;
+    const scope = given ?? (isWorldRanking(editionOf(row).ranking) ? WORLD_SCOPE : WHOLE_LIST);
+    if (!given) {
+        notes.say(`Stored as the list ${scope}; pass --scope if it is another, such as 主榜.`);
+    }
+    return scope;
+};
+
+const RANKED_FIELDS = [
+    'ranking',
+    'year',
+    ...INSTITUTION_FIELDS,
+    'country',
+    'rank',
+    'points',
+] as const;
+
+export const rankings: TableKind = {
+    name: 'rankings',
+    table: 'rankings',
+    fields: [...RANKED_FIELDS, 'scope', 'overallRank'],
+    fit: ({has, clearly}) =>
+        fitsIf(
+            has('institution') && has('rank'),
+            clearly('rank', 'ranking') ? FIT.close : FIT.loose,
+        ),
+    repeatsWith: ['institution'],
+    open: session => ({
+        read: row => {
+            const scope = scopeOf(row, session);
+            const overallRank = row.read('overallRank', exactRank);
+            for (const ranked of rankedRows(row, scope === WORLD_SCOPE, session)) {
+                session.add('rankings', {...ranked, scope, overallRank});
+            }
+        },
+    }),
+};
+
+export const subjectRankings: TableKind = {
+    name: 'subject-rankings',
+    table: 'subjectRankings',
+    fields: [...RANKED_FIELDS, 'subject', 'subjectCode', 'tier'],
+    fit: ({has, clearly}) =>
+        fitsIf(has('institution') && clearly('rank') && has('subject'), FIT.close),
+    open: session => ({
+        read: row => {
+            const subject = row.need('subject', asName);
+            const subjectCode = row.read('subjectCode', asSubjectCode);
+            const tier = row.read('tier', asName);
+            for (const ranked of rankedRows(row, false, session)) {
+                session.add('subjectRankings', {...ranked, subject, subjectCode, tier});
+            }
+        },
+    }),
+};
+
+export const cityRankings: TableKind = {
+    name: 'city-rankings',
+    table: 'cityRankings',
+    fields: ['ranking', 'year', 'city', 'rank', 'tier'],
+    fit: ({has}) => fitsIf(has('city') && has('rank'), FIT.loose),
+    open: ({add}) => ({
+        read: row =>
+            add('cityRankings', {
+                ...editionOf(row),
+                city: row.need('city', asCity),
+                rank: row.need('rank', asCount),
+                tier: row.read('tier', asName),
+            }),
+    }),
+};

@@ -1,0 +1,116 @@
+import type {DataScope} from '../repositories/data-versions';
+import type {Database} from '../repositories/database';
+import {
+    allOf,
+    ALWAYS,
+    anyOf,
+    hasStagedKey,
+    inStagedSlices,
+    isOneOf,
+    NEVER,
+    not,
+    type Condition,
+} from '../repositories/imports/conditions';
+import {identityOf, type DataTable} from '../repositories/imports/data-tables';
+import {listImports} from '../repositories/imports/history';
+import {listOfferedLines, type OfferingChanges} from '../repositories/imports/offerings';
+import {
+    compareStaged,
+    countRepeated,
+    countRows,
+    scopesOfRows,
+} from '../repositories/imports/replacement';
+import type {Stage} from '../repositories/imports/stage';
+import type {Draft, DraftTable} from './draft';
+import {offeringChanges} from './offerings';
+import {Problem} from './problem';
+
+export interface Counts {
+    added: number;
+    replaced: number;
+    unchanged: number;
+    removed: number;
+}
+
+export interface TableChange {
+    stage: Stage;
+    /** Stored rows that go with nothing in their place. */
+    dropped: Condition;
+    counts: Counts;
+}
+
+export interface Plan {
+    tables: TableChange[];
+    offerings: OfferingChanges;
+    scopes: Set<DataScope>;
+}
+
+export const changesAnything = ({added, replaced, removed}: Counts): boolean =>
+    added + replaced + removed > 0;
+
+/**
+ * The earlier imports that this file is a new version of: the one that the operator names, and
+ * those of the same file name, if the file repeats most of their rows. A partial file does not.
+ */
+const earlierVersions = async (db: Database, stage: Stage, fileName: string, replaces?: number) => {
+    const imports = (await listImports(db)).filter(
+        row => !row.undoneAt && row.tableName === stage.table,
+    );
+    if (replaces !== undefined && !imports.some(({id}) => id === replaces)) {
+        throw new Problem(`--replaces ${replaces} is not a standing import of this kind of table`);
+    }
+    const namesakes = imports.filter(row => row.fileName === fileName).map(({id}) => id);
+    const {stored, repeated} = await countRepeated(db, stage, isOneOf('importId', namesakes));
+    return [
+        ...(repeated * 2 > stored ? namesakes : []),
+        ...(replaces === undefined ? [] : [replaces]),
+    ];
+};
+
+const changeOf = async (db: Database, {stage, retirements}: DraftTable): Promise<TableChange> => {
+    const dropped =
+        retirements.length > 0 ? allOf(anyOf(...retirements), not(hasStagedKey(stage))) : NEVER;
+    const removed = await countRows(db, stage.table, dropped);
+    return {
+        stage,
+        dropped: removed > 0 ? dropped : NEVER,
+        counts: {...(await compareStaged(db, stage)), removed},
+    };
+};
+
+/** Works out what the draft changes, without any lock. */
+export const planImport = async (
+    db: Database,
+    draft: Draft,
+    file: {table: DataTable; fileName: string; replaces?: number},
+): Promise<Plan> => {
+    const plan: Plan = {tables: [], offerings: {add: [], remove: []}, scopes: new Set()};
+    for (const table of draft.tables.values()) {
+        const {stage, retirements} = table;
+        await stage.seal();
+        // Catalogue rows are merged from many files, so no one file's absence removes them.
+        if (stage.table === file.table && !identityOf(stage.table).merged) {
+            const versions = await earlierVersions(db, stage, file.fileName, file.replaces);
+            retirements.push(
+                ...(versions.length > 0
+                    ? [allOf(inStagedSlices(stage), isOneOf('importId', versions))]
+                    : []),
+            );
+        }
+        const change = await changeOf(db, table);
+        plan.tables.push(change);
+        if (!changesAnything(change.counts)) {
+            continue;
+        }
+        const scopes = [
+            ...(await scopesOfRows(db, stage.table, stage.name, ALWAYS)),
+            ...(await scopesOfRows(db, stage.table, stage.table, change.dropped)),
+        ];
+        scopes.forEach(scope => plan.scopes.add(scope));
+        if (stage.table === 'admissionLines') {
+            const coming = await listOfferedLines(db, stage.name, ALWAYS);
+            plan.offerings = await offeringChanges(db, coming, change.dropped);
+        }
+    }
+    return plan;
+};

@@ -1,0 +1,58 @@
+import type {Kysely} from 'kysely';
+import type {Database, Tables} from '../database';
+
+interface Identity<Column> {
+    /** A new row replaces the stored rows that agree with it in these columns and in `slice`. */
+    key: readonly Column[];
+    /** Part of the key, where an empty cell is a value like any other. */
+    nullableKey?: Column;
+    /** Part of the key, where a shorter value covers every value that begins with it. */
+    prefixKey?: Column;
+    /** What one published table covers, such as a province, year and track. */
+    slice?: readonly Column[];
+    /** Rows are built up from several files, field by field. */
+    merged?: true;
+}
+
+const PROVINCIAL = ['province', 'year', 'track'] as const;
+
+/** The tables that imports fill, and what makes two of their rows the same row. */
+const IDENTITIES = {
+    institutions: {key: ['id'], merged: true},
+    institutionNames: {key: ['name'], merged: true},
+    programs: {key: ['code'], merged: true},
+    graduateDisciplines: {key: ['code'], merged: true},
+    institutionPrograms: {key: ['institutionId', 'programCode', 'degreeLevel']},
+    firstClassDisciplines: {key: ['institutionId'], nullableKey: 'discipline'},
+    doubleHighGroups: {key: ['institutionId', 'programGroup']},
+    disciplineEvaluations: {key: ['institutionId', 'disciplineCode'], slice: ['round']},
+    rankings: {key: ['institutionId'], slice: ['ranking', 'year', 'scope']},
+    subjectRankings: {key: ['institutionId'], slice: ['ranking', 'year', 'subject']},
+    cityRankings: {key: ['city'], slice: ['ranking', 'year']},
+    scoreRanks: {key: ['score'], slice: PROVINCIAL},
+    batchLines: {key: ['batchName'], slice: PROVINCIAL},
+    admissionLines: {key: ['institutionId', 'lineKey'], prefixKey: 'batchPart', slice: PROVINCIAL},
+} as const satisfies {[Name in keyof Tables]?: Identity<keyof Tables[Name]>};
+
+export type DataTable = keyof typeof IDENTITIES;
+export type DataRow<Name extends DataTable> = Omit<Tables[Name], 'importId'>;
+
+export const DATA_TABLES = Object.keys(IDENTITIES) as DataTable[];
+export const identityOf = (table: DataTable): Identity<string> => IDENTITIES[table];
+export const isProvincial = (table: DataTable) => identityOf(table).slice === PROVINCIAL;
+export const belongsToInstitution = (table: DataTable) =>
+    identityOf(table).key.includes('institutionId');
+
+export const replacedTable = (table: DataTable): string => `${table}Replaced`;
+
+export type LooseRow = Record<string, string | number | null>;
+
+/** For statements that are written once for every table. */
+export const anyTable = (db: Database) => db as unknown as Kysely<Record<string, LooseRow>>;
+
+/** A table's columns without `importId`, as the migrations left them. */
+export const dataColumns = async (db: Database, table: DataTable): Promise<string[]> => {
+    const tables = await db.introspection.getTables();
+    const {columns = []} = tables.find(({name}) => name === table) ?? {};
+    return columns.map(({name}) => name).filter(name => name !== 'importId');
+};

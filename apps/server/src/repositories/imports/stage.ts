@@ -1,0 +1,68 @@
+import {sql, type CompiledQuery, type RawBuilder} from 'kysely';
+import type {Database} from '../database';
+import {dataColumns, identityOf, type DataTable, type LooseRow} from './data-tables';
+
+const ROWS_PER_STATEMENT = 200;
+
+export const columnList = (columns: readonly string[]): RawBuilder<unknown> =>
+    sql.join(columns.map(column => sql.id(column)));
+
+/**
+ * A temporary copy of a table, private to one connection. A file is read and checked into it
+ * without any lock, so the write lock is held only while its rows are copied over.
+ */
+export class Stage {
+    count = 0;
+    readonly name: string;
+    private fullStatement?: CompiledQuery;
+
+    private constructor(
+        private readonly db: Database,
+        readonly table: DataTable,
+        readonly columns: string[],
+    ) {
+        this.name = `${table}Staged`;
+    }
+
+    /** `db` must be a single connection. */
+    static async open(db: Database, table: DataTable): Promise<Stage> {
+        const stage = new Stage(db, table, await dataColumns(db, table));
+        await sql`create temporary table ${sql.id(stage.name)} as
+            select ${columnList(stage.columns)} from ${sql.id(table)} limit 0`.execute(db);
+        return stage;
+    }
+
+    async add(rows: readonly object[]): Promise<void> {
+        for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+            const part = rows.slice(start, start + ROWS_PER_STATEMENT) as LooseRow[];
+            const parameters: unknown[] = [];
+            for (const row of part) {
+                this.columns.forEach(column => parameters.push(row[column] ?? null));
+            }
+            await this.db.executeQuery({...this.statementFor(part.length), parameters});
+        }
+        this.count += rows.length;
+    }
+
+    /** Readies the rows for comparison with the stored ones. */
+    async seal(): Promise<void> {
+        const {key, slice = []} = identityOf(this.table);
+        await sql`create index ${sql.id(`${this.name}Key`)}
+            on ${sql.id(this.name)} (${columnList([...slice, ...key])})`.execute(this.db);
+        await sql`analyze ${sql.id(this.name)}`.execute(this.db);
+    }
+
+    async close(): Promise<void> {
+        await sql`drop table ${sql.id(this.name)}`.execute(this.db);
+    }
+
+    /** Building a statement costs more than running it, so the usual one is built once. */
+    private statementFor(rows: number): CompiledQuery {
+        const compile = () => {
+            const row = sql`(${sql.join(this.columns.map(() => null))})`;
+            const values = sql.join(Array.from({length: rows}, () => row));
+            return sql`insert into ${sql.id(this.name)} values ${values}`.compile(this.db);
+        };
+        return rows === ROWS_PER_STATEMENT ? (this.fullStatement ??= compile()) : compile();
+    }
+}
