@@ -1,0 +1,3 @@
+import {Screen} from '../shared/Screen';
+
+export const HomeScreen = () => <Screen title="首页" />;

@@ -1,0 +1,3 @@
+import {Screen} from '../shared/Screen';
+
+export const OnboardingScreen = () => <Screen title="欢迎" />;
