@@ -66,6 +66,6 @@ const scoreBatch = (archive: Archive, year: number): MarketScore[] => {
 
 /** Predicts a year from the admission lines before it, as the app would have, and scores that. */
 export const scoreMarket = (figures: Figures, year: number): MarketScore[] => {
-    const archives = readArchives(figures);
+    const archives = readArchives(figures, year);
     return BATCHES.flatMap(batch => scoreBatch(archives[batch], year));
 };

@@ -18,14 +18,14 @@ const RULES: readonly Rule[] = [
     [/国家(贫困)?专项|贫困(地区)?专项/u, 'special', '国家专项'],
     [/高校(农村)?专项/u, 'special', '高校专项'],
     [/地方(农村)?专项/u, 'special', '地方专项'],
-    [/公费|优师|免费(师范|医学)/u, 'targeted', '公费定向'],
+    [/(?<!非)公费|优师|免费(师范|医学)/u, 'targeted', '公费定向'],
     [/(?<!非)定向(?!运动|越野)|定藏|订单定|军士|士官/u, 'targeted', '定向'],
     [/专项/u, 'special', '专项计划'],
     [/民族班|只招收?少数民族|民考汉|民语类|[彝藏]文一类/u, 'ethnic', '民族班'],
     [/内高班|内地(高中)?班|西藏班|新疆班|部队|单列类/u, 'other', '特殊类型'],
     [/马来西亚分?校|境外校区|海外校区/u, 'ordinary', '境外校区'],
     [
-        /中外合[作办]|合作办学|(?:^|[^\p{L}])中\p{Script=Han}合[作办]|[闽粤]台(合作|联合)|[港澳]合作|学分互认|中外(高水平|联合)|中高计划|国际(课程|本科学术互认)/u,
+        /中外合[作办]|(?<!校企)合作办学|(?:^|[^\p{L}])中\p{Script=Han}合[作办]|[闽粤]台(合作|联合)|[港澳]合作|学分互认|中外(高水平|联合)|中高计划|国际(课程|本科学术互认)/u,
         'jointVenture',
         '中外合作',
     ],
@@ -48,9 +48,12 @@ const TYPE_COLUMN_RULES: readonly Rule[] = [
 
 const ORDINARY: TypeReading = {type: 'ordinary', label: null};
 
+/** A mention of what a line is not, or of what it may lead to: 不含中外合作, 可申请学分互认. */
+const ASIDE = /(?:[含可除]|非(?=中外|国家|地方|专项|预科))[^();]*/gu;
+
 const reader = (rules: readonly Rule[]) =>
     memoise((published): TypeReading | null => {
-        const text = published.normalize('NFKC');
+        const text = published.normalize('NFKC').replace(ASIDE, '');
         const rule = rules.find(([pattern]) => pattern.test(text));
         return rule ? {type: rule[1], label: rule[2]} : null;
     });
@@ -59,10 +62,10 @@ const reader = (rules: readonly Rule[]) =>
 export const typeNamedIn = reader(RULES);
 const typeInColumn = reader(TYPE_COLUMN_RULES);
 
-/** Notes also speak of other lines ("不含中外合作"), so only their short, plain clauses count. */
+/** Notes also speak of other lines, so only their short, plain clauses count. */
 const typeInNotes = memoise((notes): TypeReading | null => {
     const clauses = notes.split(/[;,。；，()（）]/u);
-    const plain = clauses.filter(clause => clause.length <= 12 && !/[不非含可除]/u.test(clause));
+    const plain = clauses.filter(clause => clause.length <= 12 && !/[不非]/u.test(clause));
     return typeNamedIn(plain.join(';'));
 });
 

@@ -22,6 +22,8 @@ export interface Archive extends Record<Kind, YearCuts[]> {
     seasons: Seasons;
     /** False for the junior batch of Beijing, Shanghai and Tianjin. */
     rankedOnTable: boolean;
+    /** Whether 一批 and 二批 are still filed apart in the exam year. */
+    staged: boolean;
 }
 
 /** A line is junior when its institution is, or when only the junior catalogue has its program. */
@@ -38,11 +40,12 @@ const levelReader = ({programs, institutions}: Figures) => {
 };
 
 const addYear = (archive: Archive, year: number, track: Track, lines: PublishedLine[]): void => {
+    const {batch, staged} = archive;
     const season = archive.seasons.get(year);
     const table = archive.rankedOnTable ? (season?.table ?? null) : null;
-    const read = lines.flatMap(line => readLine(line, archive.batch, season, table) ?? []);
+    const read = lines.flatMap(line => readLine(line, {batch, season, table, staged}) ?? []);
     const derived = [...groupBy(read, cut => cut.institutionId)].map(
-        ([id, cuts]) => [id, deriveLines(cuts)] as const,
+        ([id, cuts]) => [id, deriveLines(cuts, staged)] as const,
     );
     for (const kind of KINDS) {
         const present = derived.filter(([, cuts]) => cuts[kind].length > 0);
@@ -54,12 +57,14 @@ const addYear = (archive: Archive, year: number, track: Track, lines: PublishedL
 };
 
 /** Reads published rows into each batch's cuts, newest year first. */
-export const readArchives = (figures: Figures): Record<Batch, Archive> => {
+export const readArchives = (figures: Figures, examYear: number): Record<Batch, Archive> => {
+    const {separateJuniorScale, batchesMergedYear} = PROVINCES[figures.province];
     const seasons = readSeasons(figures);
     const archiveOf = (batch: Batch): Archive => ({
         batch,
         seasons,
-        rankedOnTable: batch === 'bachelor' || !PROVINCES[figures.province].separateJuniorScale,
+        rankedOnTable: batch === 'bachelor' || !separateJuniorScale,
+        staged: examYear < (batchesMergedYear ?? Infinity),
         programs: [],
         institutions: [],
         groups: [],

@@ -23,7 +23,7 @@ const batchMarket = (archive: Archive, examYear: number): BatchMarket => {
 /** Turns a province and track's published rows into all that predictions for an exam year need. */
 export const buildMarket = (input: Figures & {examYear: number}): Market => {
     const {province, examYear} = input;
-    const {bachelor, junior} = readArchives(input);
+    const {bachelor, junior} = readArchives(input, examYear);
     const year = latestTableYear(bachelor.seasons, examYear);
     return {
         province,

@@ -57,7 +57,7 @@ const groupsOf = (published: readonly Cut[], programs: readonly Cut[]): Cut[] =>
             ...line,
             key: code,
             family: labelled(requirement, line.label),
-            members: members.map(cut => cut.key),
+            members: [...new Set(members.map(cut => cut.key))],
             averageRank: line.averageScore ? line.averageRank : (meanRank(members) ?? line.rank),
         };
     });
@@ -86,8 +86,15 @@ const institutionLine = (cuts: readonly Cut[]): Cut => {
     };
 };
 
+/** Program tables seldom name the stage. Where an institution admits in one alone, it is that. */
+const withStage = (lines: readonly Cut[]): readonly Cut[] => {
+    const [stage, other] = new Set(lines.flatMap(cut => cut.stage ?? []));
+    return stage && !other ? lines.map(cut => ({...cut, stage})) : lines;
+};
+
 /** Sorts one institution's lines of one year into its program, group and institution cuts. */
-export const deriveLines = (lines: readonly Cut[]): Record<Kind, Cut[]> => {
+export const deriveLines = (published: readonly Cut[], staged: boolean): Record<Kind, Cut[]> => {
+    const lines = staged ? withStage(published) : published;
     const programLines = lines.filter(cut => cut.name !== null);
     const otherLines = lines.filter(cut => cut.name === null);
     const programs = withoutRepeats(programLines, cut => cut.key);
@@ -98,5 +105,7 @@ export const deriveLines = (lines: readonly Cut[]): Record<Kind, Cut[]> => {
         ...programs,
     ];
     const institutions = [...groupBy(sources, cut => cut.label).values()].map(institutionLine);
-    return {programs, groups, institutions};
+    const merged = (cuts: Cut[]) =>
+        cuts.map(cut => (staged || !cut.stage ? cut : {...cut, stage: null}));
+    return {programs: merged(programs), groups: merged(groups), institutions: merged(institutions)};
 };

@@ -1,3 +1,4 @@
+import {groupBy} from '../collections';
 import type {YearCuts} from './archive';
 import {compareText, type Cut, type Kind} from './cut';
 
@@ -11,17 +12,10 @@ export interface Series {
 
 const MIN_SHARED_PROGRAMS = 0.5;
 
-const sharedPrograms = (a: Cut, b: Cut): number =>
-    a.members.filter(key => b.members.includes(key)).length /
-    Math.max(1, new Set([...a.members, ...b.members]).size);
-
 /** Group numbers are reassigned every year, so a group is known by its programs. */
-const isSameLine = (kind: Kind, a: Cut, b: Cut): boolean =>
-    kind === 'groups' ? sharedPrograms(a, b) > MIN_SHARED_PROGRAMS : a.key === b.key;
-
-const onlyOfFamily = (cuts: readonly Cut[], {family}: Cut): Cut | undefined => {
-    const relatives = cuts.filter(cut => cut.family === family);
-    return relatives.length === 1 ? relatives[0] : undefined;
+const sharesPrograms = (a: Cut, b: Cut): boolean => {
+    const either = new Set([...a.members, ...b.members]).size;
+    return a.members.length + b.members.length - either > MIN_SHARED_PROGRAMS * either;
 };
 
 /**
@@ -34,15 +28,20 @@ export const matchCuts = (
     others: readonly Cut[],
 ): (Cut | undefined)[] => {
     const byKey = new Map(others.map(cut => [cut.key, cut]));
+    const linked = others.filter(cut => cut.members.length > 0);
+    let families: Map<string, Cut[]>[] | undefined;
+    const onlyRelative = (cut: Cut): Cut | undefined => {
+        families ??= [known, others].map(cuts => groupBy(cuts, ({family}) => family));
+        const [ours, theirs] = families.map(side => side.get(cut.family));
+        return ours?.length === 1 && theirs?.length === 1 ? theirs[0] : undefined;
+    };
     return known.map(cut => {
-        const candidates = kind === 'groups' ? others : [byKey.get(cut.key)];
-        const same = candidates.find(other => other && isSameLine(kind, cut, other));
-        if (same) {
-            return same;
+        if (kind !== 'groups') {
+            return byKey.get(cut.key) ?? onlyRelative(cut);
         }
-        const relative = onlyOfFamily(others, cut);
-        const disjoint = relative && cut.members.length > 0 && relative.members.length > 0;
-        return relative && !disjoint && onlyOfFamily(known, cut) ? relative : undefined;
+        return cut.members.length > 0 && linked.length > 0
+            ? linked.find(other => sharesPrograms(cut, other))
+            : onlyRelative(cut);
     });
 };
 

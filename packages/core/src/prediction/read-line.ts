@@ -25,12 +25,19 @@ const figuresOf = ({minScore, minRank, avgScore}: PublishedLine, table: ScoreTab
     };
 };
 
-/** Reads a published line. `table` is null where the batch is not ranked on the year's table. */
+/** The batch and year that a line was published for. */
+export interface Setting {
+    batch: Batch;
+    season: Season | undefined;
+    /** Null where the batch is not ranked on the year's table. */
+    table: ScoreTable | null;
+    /** Whether the student still files 一批 and 二批 apart. */
+    staged: boolean;
+}
+
 export const readLine = (
     line: PublishedLine,
-    batch: Batch,
-    season: Season | undefined,
-    table: ScoreTable | null,
+    {batch, season, table, staged}: Setting,
 ): Cut | null => {
     const figures = figuresOf(line, table);
     if (!figures) {
@@ -40,6 +47,7 @@ export const readLine = (
     const {stage} = readBatch(line.batchName);
     const program = line.programName ? readProgramName(line.programName) : null;
     const key = labelled(program?.key ?? '', label);
+    const candidateClass = label?.endsWith('类考生') ? label[0] : null;
     return {
         institutionId: line.institutionId,
         key,
@@ -60,7 +68,8 @@ export const readLine = (
         rank: figures.rank,
         rankFromScore: !line.minRank && figures.rank !== null,
         averageRank: figures.averageRank,
-        batchLine: batchLineOf(season, batch, stage, label?.endsWith('类考生') ? label[0] : null),
+        // Once the stages have merged, sitting on the old 一批 line is not sitting on the batch line.
+        batchLine: batchLineOf(season, batch, staged ? stage : null, candidateClass),
         derived: false,
     };
 };
