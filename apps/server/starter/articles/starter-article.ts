@@ -1,0 +1,3 @@
+import type {Article} from '@college-advisor/contract/articles';
+
+export type StarterArticle = Omit<Article, 'publishedAt'>;
