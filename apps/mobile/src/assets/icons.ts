@@ -22,6 +22,7 @@ export const ICONS = {
         'M15.5 5a3.2 3.2 0 0 1 0 6M18 14.8c2.3.7 3.5 2.4 3.5 5.2',
     ],
     back: ['', 'm15 5-7 7 7 7'],
+    forward: ['', 'm9 5 7 7-7 7'],
     chevronRight: ['', 'm9.5 6 6 6-6 6'],
     chevronDown: ['', 'm6 9.5 6 6 6-6'],
     chevronUp: ['', 'm6 14.5 6-6 6 6'],

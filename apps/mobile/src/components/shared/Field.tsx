@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
-import {spacing} from '../../config/theme';
+import {colors, radii, spacing, TOUCH_TARGET} from '../../config/theme';
 import {Text} from './Text';
 
 export interface FieldProps {
@@ -42,4 +42,22 @@ export const Field = ({
     </View>
 );
 
-const styles = StyleSheet.create({field: {gap: spacing.xs}});
+/** The outlined box of an input, or of a button that stands in for one. */
+export const fieldBox = (error: string | undefined) => [
+    styles.box,
+    Boolean(error) && styles.invalid,
+];
+
+const styles = StyleSheet.create({
+    field: {gap: spacing.xs},
+    box: {
+        minHeight: TOUCH_TARGET,
+        paddingHorizontal: spacing.md,
+        paddingVertical: spacing.sm,
+        borderRadius: radii.cell,
+        borderWidth: 1,
+        borderColor: colors.outline,
+        backgroundColor: colors.fieldTint,
+    },
+    invalid: {borderColor: colors.danger},
+});

@@ -15,7 +15,6 @@ import {usePullToRefresh} from './use-pull-to-refresh';
 
 /** The result of an infinite query whose pages are lists. */
 interface PagedQuery<Item> extends QueryResult<{pages: List<Item>[]}> {
-    originalArgs?: unknown;
     hasNextPage: boolean;
     isFetchNextPageError: boolean;
     fetchNextPage: () => unknown;

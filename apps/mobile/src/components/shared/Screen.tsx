@@ -10,6 +10,10 @@ interface Props extends HeaderProps {
     headerContent?: ReactNode;
     /** A card that overlaps the band's lower edge, and scrolls with the content. */
     summary?: ReactNode;
+    /** Continues the band above the summary, and scrolls away with it. */
+    aboveSummary?: ReactNode;
+    /** Set when a list of the screen's own begins with `BandOverlap`. */
+    overlapped?: boolean;
     /** False when the content scrolls by itself; it then fills the page without padding. */
     scroll?: boolean;
     /** Fixed at the bottom, above the keyboard: the main action. */
@@ -28,15 +32,14 @@ export const BandOverlap = ({children}: PropsWithChildren) => (
 export const Screen = ({
     headerContent,
     summary,
+    aboveSummary,
     scroll = true,
     footer,
     onRefresh,
     overlapped = Boolean(summary),
     children,
     ...header
-}: PropsWithChildren<
-    Props & {/** Set when the content begins with `BandOverlap`. */ overlapped?: boolean}
->) => {
+}: PropsWithChildren<Props>) => {
     const insets = useSafeAreaInsets();
     const bottom = useIsTab() ? 0 : insets.bottom;
     const refresh = usePullToRefresh(onRefresh);
@@ -54,8 +57,14 @@ export const Screen = ({
                     tabIndex={0}
                     keyboardShouldPersistTaps="handled"
                     refreshControl={refresh && <RefreshControl {...refresh} />}>
+                    {aboveSummary}
                     {top}
-                    <View style={[styles.content, {marginBottom: footer ? 0 : bottom}]}>
+                    <View
+                        style={[
+                            styles.content,
+                            Boolean(summary) && styles.underSummary,
+                            {marginBottom: footer ? 0 : bottom},
+                        ]}>
                         {children}
                     </View>
                 </ScrollView>
@@ -77,6 +86,7 @@ const styles = StyleSheet.create({
     readingPage: {flex: 1, backgroundColor: colors.card},
     fill: {flex: 1},
     content: {padding: spacing.lg, gap: spacing.md},
+    underSummary: {paddingTop: spacing.md},
     overlap: {paddingHorizontal: spacing.lg, paddingTop: spacing.xs},
     bandEdge: {
         position: 'absolute',

@@ -1,6 +1,6 @@
 import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
-import {colors, radii, spacing, TOUCH_TARGET} from '../../config/theme';
-import {Field, type FieldProps} from './Field';
+import {colors} from '../../config/theme';
+import {Field, fieldBox, type FieldProps} from './Field';
 
 type Props = FieldProps & Omit<TextInputProps, 'style'>;
 
@@ -12,7 +12,7 @@ export const TextField = ({label, hideLabel, hint, error, style, ...input}: Prop
             autoCorrect={false}
             placeholderTextColor={colors.secondary}
             {...input}
-            style={[styles.input, Boolean(error) && styles.invalid]}
+            style={[fieldBox(error), styles.input]}
         />
     </Field>
 );
@@ -22,17 +22,4 @@ export const NumberField = (props: Props) => (
     <TextField inputMode="numeric" maxLength={12} {...props} />
 );
 
-const styles = StyleSheet.create({
-    input: {
-        minHeight: TOUCH_TARGET,
-        paddingHorizontal: spacing.md,
-        paddingVertical: spacing.sm,
-        borderRadius: radii.cell,
-        borderWidth: 1,
-        borderColor: colors.outline,
-        backgroundColor: colors.fieldTint,
-        color: colors.heading,
-        fontSize: 16,
-    },
-    invalid: {borderColor: colors.danger},
-});
+const styles = StyleSheet.create({input: {color: colors.heading, fontSize: 16}});
