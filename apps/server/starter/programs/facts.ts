@@ -1,4 +1,4 @@
-/** Programs of one category that share their degree, length and usual electives. */
+/** Programs of one category that share their usual degree, length and electives. */
 export type ProgramFamily = [
     category: string,
     /** Pairs of code and name. */

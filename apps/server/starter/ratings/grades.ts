@@ -1,6 +1,6 @@
 /** The leading grades of round four (2017): the code, the discipline, then A+, A and A- holders. */
 export const LEADING_GRADES: [code: string, discipline: string, ...holders: string[]][] = [
-    ['0101', '哲学', '北京大学 复旦大学', '中国人民大学 南京大学 中山大学'],
+    ['0101', '哲学', '北京大学 复旦大学', '中国人民大学 南京大学'],
     ['0201', '理论经济学', '中国人民大学 复旦大学', '北京大学 南开大学'],
     [
         '0202',
@@ -35,7 +35,7 @@ export const LEADING_GRADES: [code: string, discipline: string, ...holders: stri
     ],
     ['0503', '新闻传播学', '中国人民大学 中国传媒大学', '复旦大学 华中科技大学'],
     ['0601', '考古学', '北京大学 西北大学'],
-    ['0602', '中国史', '北京师范大学 复旦大学', '北京大学 中国人民大学'],
+    ['0602', '中国史', '北京师范大学 复旦大学', '北京大学'],
     [
         '0701',
         '数学',

@@ -1,63 +1,54 @@
 import {pairs, words} from '../words';
 
-interface Edition {
-    ranking: string;
-    year: number;
-    scope: string;
-    /** Pairs of the published rank and the university. */
-    rows: [string, string][];
-    /** Whether the published rank is also the national reference rank. */
-    national?: true;
-}
+type Row = [rank: string, university: string, nationalReferenceRank?: number];
 
 const inOrder = (names: string) =>
-    words(names).map((name, index): [string, string] => [String(index + 1), name]);
+    words(names).map((name, index): Row => [String(index + 1), name, index + 1]);
 
-export const RANKING_EDITIONS: Edition[] = [
-    {
-        ranking: '软科中国大学排名',
-        year: 2025,
-        scope: '主榜',
-        national: true,
-        rows: inOrder(`
-            清华大学 北京大学 浙江大学 上海交通大学 复旦大学 南京大学 中国科学技术大学 武汉大学
-            华中科技大学 西安交通大学 北京航空航天大学 中山大学 北京理工大学 哈尔滨工业大学 四川大学
-            东南大学 中国人民大学 同济大学 北京师范大学 天津大学 南开大学 山东大学 西北工业大学
-            中国农业大学 厦门大学 吉林大学 中南大学 大连理工大学 华东师范大学 南方科技大学
-        `),
-    },
-    {
-        ranking: '软科中国大学排名',
-        year: 2024,
-        scope: '主榜',
-        national: true,
-        rows: inOrder(`
-            清华大学 北京大学 浙江大学 上海交通大学 复旦大学 南京大学 中国科学技术大学 华中科技大学
-            武汉大学 西安交通大学 中山大学 北京航空航天大学 东南大学 北京理工大学 四川大学
-            哈尔滨工业大学 同济大学 中国人民大学 北京师范大学 天津大学
-        `),
-    },
-    {
-        ranking: 'QS',
-        year: 2025,
-        scope: '世界',
-        rows: pairs(`14 北京大学 20 清华大学 39 复旦大学 45 上海交通大学 47 浙江大学
+const MAIN_LIST_2025 = inOrder(`
+    清华大学 北京大学 浙江大学 上海交通大学 复旦大学 南京大学 中国科学技术大学 武汉大学
+    华中科技大学 西安交通大学 北京航空航天大学 中山大学 北京理工大学 哈尔滨工业大学 四川大学
+    东南大学 中国人民大学 同济大学 北京师范大学 天津大学 西北工业大学 山东大学 南开大学
+    厦门大学 中国农业大学 吉林大学 中南大学 大连理工大学 湖南大学 华东师范大学
+`);
+
+const MAIN_LIST_2024 = inOrder(`
+    清华大学 北京大学 浙江大学 上海交通大学 复旦大学 南京大学 中国科学技术大学 华中科技大学
+    武汉大学 西安交通大学 中山大学 北京航空航天大学 东南大学 北京理工大学 四川大学
+    哈尔滨工业大学 同济大学 中国人民大学 北京师范大学 天津大学
+`);
+
+/** The top of each list, named as its publisher does, so that an import replaces it. */
+export const RANKING_EDITIONS: [ranking: string, year: number, scope: string, rows: Row[]][] = [
+    ['软科中国大学排名', 2025, '主榜', MAIN_LIST_2025],
+    [
+        '软科中国大学排名',
+        2025,
+        '总榜',
+        [...MAIN_LIST_2025, ['医1', '北京协和医学院', 13], ['财1', '上海财经大学', 35]],
+    ],
+    ['软科中国大学排名', 2024, '主榜', MAIN_LIST_2024],
+    [
+        'QS',
+        2026,
+        '世界',
+        pairs(`14 北京大学 17 清华大学 30 复旦大学 47 上海交通大学 49 浙江大学
+            103 南京大学 132 中国科学技术大学 177 同济大学 186 武汉大学`),
+    ],
+    [
+        'QS',
+        2025,
+        '世界',
+        pairs(`14 北京大学 20 清华大学 39 复旦大学 45 上海交通大学 47 浙江大学
             133 中国科学技术大学 145 南京大学 192 同济大学 194 武汉大学`),
-    },
-    {
-        ranking: 'QS',
-        year: 2026,
-        scope: '世界',
-        rows: pairs(`14 北京大学 =17 清华大学 30 复旦大学 =47 上海交通大学 49 浙江大学
-            =103 南京大学 =132 中国科学技术大学 =177 同济大学 186 武汉大学`),
-    },
-    {
-        ranking: 'THE',
-        year: 2025,
-        scope: '世界',
-        rows: pairs(`12 清华大学 13 北京大学 =36 复旦大学 =47 浙江大学 52 上海交通大学
+    ],
+    [
+        'THE',
+        2025,
+        '世界',
+        pairs(`12 清华大学 13 北京大学 =36 复旦大学 =47 浙江大学 52 上海交通大学
             =53 中国科学技术大学 65 南京大学`),
-    },
+    ],
 ];
 
 export const CITY_RANKING = {

@@ -14,7 +14,12 @@ const YEARS_BACK = [1, 2, 3, 4];
 
 const offeringRows = (lastYear: number) =>
     sampleOfferings().flatMap(({institutionId, programs}) =>
-        programs.map(({name}) => ({institutionId, programName: name, lastYear})),
+        programs.map(({name, level}) => ({
+            institutionId,
+            programName: name,
+            batch: level,
+            lastYear,
+        })),
     );
 
 const scoreRankRows = ({key, table}: Cohort) => table.map(row => ({importId, ...key, ...row}));

@@ -1,8 +1,10 @@
 import {FORMER_NAMES} from '../../../starter/institutions/affiliations';
 import {STARTER_INSTITUTIONS} from '../../../starter/institutions/all';
 import {DOUBLE_HIGH_PLAN} from '../../../starter/institutions/junior-colleges';
+import {PROFILES} from '../../../starter/institutions/profiles';
 import {STARTER_PROGRAMS} from '../../../starter/programs/all';
 import {GRADUATE_DISCIPLINES} from '../../../starter/programs/graduate';
+import {PROGRAM_TEXTS} from '../../../starter/programs/texts/all';
 import {FIRST_CLASS_DISCIPLINES} from '../../../starter/ratings/first-class';
 import {LEADING_GRADES} from '../../../starter/ratings/grades';
 import {CITY_RANKING, RANKING_EDITIONS} from '../../../starter/ratings/rankings';
@@ -14,9 +16,15 @@ const LEADING_GRADE_NAMES = ['A+', 'A', 'A-'];
 
 const about = (name: string) => ({importId, institutionId: institutionIdFor(name)});
 
+const profileColumns = (name: string) => {
+    const [foundedYear = null, motto = null, alumni] = PROFILES[name] ?? [];
+    return {foundedYear, motto, alumni: alumni ? JSON.stringify(words(alumni)) : null};
+};
+
 export const institutionRows = () =>
     STARTER_INSTITUTIONS.map(({position, badges, ...facts}) => ({
         ...facts,
+        ...profileColumns(facts.name),
         importId,
         id: institutionIdFor(facts.name),
         badges: JSON.stringify(badges),
@@ -31,11 +39,18 @@ export const formerNameRows = () =>
     }));
 
 export const programRows = () =>
-    STARTER_PROGRAMS.map(({isNew, ...facts}) => ({
-        ...facts,
-        importId,
-        isNew: isNew ? (1 as const) : (0 as const),
-    }));
+    STARTER_PROGRAMS.map(({isNew, ...facts}) => {
+        const [intro, courses = '', careers, detail] = PROGRAM_TEXTS[facts.level][facts.name] ?? [];
+        return {
+            ...facts,
+            importId,
+            isNew: isNew ? (1 as const) : (0 as const),
+            intro,
+            courses: JSON.stringify(words(courses)),
+            careers,
+            detail,
+        };
+    });
 
 export const graduateDisciplineRows = () =>
     Object.entries(GRADUATE_DISCIPLINES).flatMap(([discipline, list]) =>
@@ -73,12 +88,14 @@ export const gradeRows = () =>
     );
 
 export const rankingRows = () =>
-    RANKING_EDITIONS.flatMap(({rows, national, ...edition}) =>
-        rows.map(([rank, name]) => ({
+    RANKING_EDITIONS.flatMap(([ranking, year, scope, rows]) =>
+        rows.map(([rank, name, overallRank = null]) => ({
             ...about(name),
-            ...edition,
+            ranking,
+            year,
+            scope,
             rank,
-            overallRank: national ? Number(rank) : null,
+            overallRank,
         })),
     );
 

@@ -20,6 +20,7 @@ const rulesOf = ({key: {province, year}}: Cohort, {level}: Intake) => {
 
 /** One institution's lines for one year: its programs', and its own or its groups'. */
 export const sampleLines = (cohort: Cohort, intake: Intake, dice: Dice): AdmissionLineTable[] => {
+    const {province, year, track} = cohort.key;
     const {institutionId, level} = intake;
     const {reformed, unit} = rulesOf(cohort, intake);
     const batch = batchesOf(cohort).find(
@@ -32,7 +33,9 @@ export const sampleLines = (cohort: Cohort, intake: Intake, dice: Dice): Admissi
     const line = (places: Place[], share: number, groupCode: string | null): AdmissionLineTable => {
         const {score, rank} = cutOffAt(cohort, level, share);
         return {
-            ...cohort.key,
+            province,
+            year,
+            track,
             importId: STARTER_IMPORT_ID,
             batchName: batch.batchName,
             institutionId,

@@ -1,4 +1,5 @@
 import type {Level} from '@college-advisor/contract/institution-traits';
+import {JUNIOR_SCALE_FULL_MARK} from '@college-advisor/contract/profile';
 import {PROVINCES, type ProvinceCode} from '@college-advisor/contract/provinces';
 import {STREAM_OF, STREAMS, type Cohort} from './cohort';
 
@@ -35,7 +36,8 @@ export const batchesOf = ({key: {province, year, track}}: Cohort): SampleBatch[]
         : [bachelor('本科一批', FIRST_BATCH_PART), bachelor('本科二批'), junior('专科批')];
 };
 
-const CORE_SUBJECTS_MARK = 450;
+/** The part of the cohort that is ranked on a separate junior scale. */
+const JUNIOR_SCALE_PART = 0.2;
 
 /** The score and rank that would be published for a share of the cohort. */
 export const cutOffAt = (cohort: Cohort, level: Level, share: number) => {
@@ -47,7 +49,7 @@ export const cutOffAt = (cohort: Cohort, level: Level, share: number) => {
     }
     // Three subjects count, and only those whom no bachelor program took are ranked.
     return {
-        score: Math.round((score * CORE_SUBJECTS_MARK) / fullMark),
-        rank: Math.ceil(rank * share ** 3 * 0.3),
+        score: Math.round((score * JUNIOR_SCALE_FULL_MARK) / fullMark),
+        rank: Math.ceil(rank * JUNIOR_SCALE_PART),
     };
 };
