@@ -5,6 +5,7 @@ import type {Command} from 'commander';
 import {buildApp} from '../app';
 import {closeContext, openContext} from '../services/open-context';
 import {warmMarkets} from '../services/prediction/warm-markets';
+import {warmRatings} from '../services/ratings/warm-ratings';
 import {readSettings} from '../services/settings';
 
 const serve = async ({demo}: {demo?: boolean}) => {
@@ -14,6 +15,7 @@ const serve = async ({demo}: {demo?: boolean}) => {
     const app = await buildApp(context, existsSync(webRoot) ? webRoot : undefined);
     app.addHook('onClose', () => closeContext(context));
     closeWithGrace({delay: 10_000, logger: false}, () => app.close());
+    await warmRatings(context);
     const address = await app.listen({port: settings.port, host: settings.host});
     warmMarkets(context);
     console.log(`App: ${address}/app/\nAPI: ${address}/docs`);

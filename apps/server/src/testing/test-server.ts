@@ -32,7 +32,10 @@ export const startTestServer = async ({webRoot, ...overrides}: Options = {}) => 
 
     const callerWith = (token?: string) => {
         const send = (method: InjectOptions['method']) => async (url: string, payload?: object) => {
-            const headers = token ? {authorization: `Bearer ${token}`} : {};
+            const headers = {
+                'content-type': 'application/json',
+                ...(token && {authorization: `Bearer ${token}`}),
+            };
             const reply = await app.inject({method, url, payload, headers});
             const body = reply.body ? reply.json() : undefined;
             return {status: reply.statusCode, headers: reply.headers, body};
