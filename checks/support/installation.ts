@@ -26,9 +26,9 @@ export const installation = (
     const [program = '', ...leading] = command;
     const env = {...process.env, HOST: '127.0.0.1', PORT: '0', RATE_LIMIT: '0', ...settings};
 
-    const run = async (...args: string[]): Promise<string> =>
-        (await promisify(execFile)(program, [...leading, ...args], {env, maxBuffer: 2 ** 26}))
-            .stdout;
+    const start = (...args: string[]) =>
+        promisify(execFile)(program, [...leading, ...args], {env, maxBuffer: 2 ** 26});
+    const run = async (...args: string[]): Promise<string> => (await start(...args)).stdout;
 
     const vouchers = async (count: number, days = 365) =>
         (await run('voucher', 'create', '--days', `${days}`, '--count', `${count}`))
@@ -70,7 +70,7 @@ export const installation = (
         return {origin, pid: child.pid, newUser, stop, output: () => output};
     };
 
-    return {run, vouchers, serve};
+    return {start, run, vouchers, serve};
 };
 export type Installation = ReturnType<typeof installation>;
 export type RunningServer = Awaited<ReturnType<Installation['serve']>>;
