@@ -1,4 +1,5 @@
 import {afterAll, beforeAll, describe, expect, it} from 'vitest';
+import {answerEveryItem, takeTest} from '../testing/assessments';
 import {startTestServer} from '../testing/test-server';
 
 let server;
@@ -12,12 +13,9 @@ const answer = (user, id, index, option = 0) =>
     user.patch(`/tests/sessions/${id}`, {index, answer: option});
 const finish = (user, id) => user.post(`/tests/sessions/${id}/finish`);
 
-const answerItems = async (user, test?, form?) => {
-    const {id, items} = (await open(user, test, form)).body;
-    await Promise.all(items.map((_, index) => answer(user, id, index)));
-    return id;
-};
-const takeTest = async (user, test?) => (await finish(user, await answerItems(user, test))).body;
+const answerItems = (user, test = 'mbti', form = 'quick') =>
+    answerEveryItem(server, user.token, {test, form});
+const takeQuick = (user, test = 'mbti') => takeTest(server, user.token, {test, form: 'quick'});
 
 describe('a session', () => {
     it('gives items without their keys, and resumes with each answer counted once', async () => {
@@ -65,12 +63,12 @@ describe('a session', () => {
             await answer(user, id, index);
         }
         expect((await finish(user, id)).status).toBe(200);
-        expect((await takeTest(user, 'holland')).resultType).toHaveLength(3);
+        expect((await takeQuick(user, 'holland')).resultType).toHaveLength(3);
     });
 
     it('is frozen once finished', async () => {
         const user = await server.newUser();
-        const report = await takeTest(user);
+        const report = await takeQuick(user);
         expect((await answer(user, report.id, 0, 1)).status).toBe(409);
         expect((await finish(user, report.id)).body).toEqual(report);
         expect((await user.get(`/tests/reports/${report.id}`)).body).toEqual(report);
@@ -80,7 +78,7 @@ describe('a session', () => {
     it('belongs to its owner alone', async () => {
         const [owner, other] = [await server.newUser(), await server.newUser()];
         const unfinished = await answerItems(owner, 'enneagram');
-        const {id} = await takeTest(owner);
+        const {id} = await takeQuick(owner);
         const replies = [
             await answer(other, unfinished, 0),
             await finish(other, unfinished),
@@ -97,7 +95,7 @@ describe('a session', () => {
 describe('the free attempt', () => {
     it('covers both forms of one test, and no other test', async () => {
         const user = await server.newUser();
-        await takeTest(user);
+        await takeQuick(user);
         const replies = [
             await open(user),
             await open(user, 'mbti', 'full'),
@@ -128,7 +126,7 @@ describe('the free attempt', () => {
 describe('sharing', () => {
     const share = async () => {
         const owner = await server.newUser({profile: {name: '小林'}});
-        const report = await takeTest(owner);
+        const report = await takeQuick(owner);
         const url = `/tests/sessions/${report.id}/share`;
         return {owner, report, url, code: (await owner.post(url)).body.shareCode};
     };
