@@ -23,6 +23,8 @@ export const rowReachSchema = z.object({
      */
     basis: z.enum(['institution', 'program', 'ceiling']),
     chance: chanceSchema,
+    /** The program line cuts so far below the institution's others that it may be a special one. */
+    suspect: z.boolean(),
 });
 export type RowReach = z.infer<typeof rowReachSchema>;
 

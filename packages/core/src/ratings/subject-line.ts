@@ -1,43 +1,55 @@
 import type {Chance} from '@college-advisor/contract/chance';
-import type {RowReach} from '@college-advisor/contract/reach';
 import {readProgramName} from '../names/program';
 
-/** How a program relates to a table's subject: itself, its admission category, or a sibling. */
-export type Kinship = 'same' | 'category' | 'related';
-export type KinshipOf = (baseName: string) => Kinship | null;
+/** `own` is a table's subject or the category that admits to it; `sibling` shares its discipline. */
+export type KinshipOf = (baseName: string) => 'own' | 'sibling' | null;
 
 const ELIGIBILITY_ORDER = {eligible: 0, unchecked: 0, likelyMismatch: 1, ineligible: 2};
-
-const preference = (chance: Chance, kinship: Kinship): number[] => {
-    const {base, key} = readProgramName(chance.programName ?? '');
-    return [
-        ELIGIBILITY_ORDER[chance.eligibility],
-        Number(chance.label !== null),
-        Number(kinship === 'related'),
-        -chance.latest.year,
-        Number(kinship === 'category'),
-        Number(key !== base),
-        -(chance.probability ?? -1),
-    ];
-};
+const HONOURS_CLASS = /拔尖|卓越|英才|基地|[实试]验班|创新班|本[硕博]|双学[士位]/u;
 
 const compareKeys = (a: number[], b: number[]): number =>
     a.map((value, index) => value - (b[index] ?? 0)).find(Boolean) ?? 0;
 
 /**
- * The program line that answers "can I study this here?". The subject itself, as most recently
- * offered, comes before an easier sibling or a branch campus, which would flatter the answer.
+ * The program line that answers "can I study this here?". Of the lines that fit equally, it is the
+ * hardest: published tables leave many joint-venture and branch-campus lines unmarked, and those
+ * carry the plain name of the subject and cut far lower.
  */
 export const subjectLine = (programs: readonly Chance[], kinshipOf: KinshipOf): Chance | null => {
-    const candidates = programs.flatMap(chance => {
-        const kinship = kinshipOf(readProgramName(chance.programName ?? '').base);
-        return kinship && chance.admissionType === 'ordinary'
-            ? [{chance, key: preference(chance, kinship)}]
-            : [];
-    });
-    return candidates.sort((a, b) => compareKeys(a.key, b.key))[0]?.chance ?? null;
+    const kinship = ({programName = ''}: Chance) => kinshipOf(readProgramName(programName).base);
+    const lines = programs.filter(line => line.admissionType === 'ordinary' && kinship(line));
+    if (lines.length < 2) {
+        return lines[0] ?? null;
+    }
+    const newest = Math.max(...lines.map(({latest}) => latest.year));
+    const preference = (line: Chance) => [
+        ELIGIBILITY_ORDER[line.eligibility],
+        Number(line.label !== null),
+        // One year is forgiven, because the latest year's table is often incomplete.
+        Number(line.latest.year < newest - 1),
+        Number(kinship(line) === 'sibling'),
+        -line.latest.year,
+        Number(HONOURS_CLASS.test(line.programName ?? '')),
+        line.probability ?? 1,
+        -(line.latest.minScore ?? 0),
+    ];
+    const keyed = lines.map(line => ({line, key: preference(line)}));
+    return keyed.sort((a, b) => compareKeys(a.key, b.key))[0]?.line ?? null;
+};
+
+const LEAST_LINES = 5;
+const FAR_BELOW = 2.5;
+
+/**
+ * Whether a line admits at over 2.5 times the rank of the institution's hardest quarter of
+ * programs, as an unmarked special line does. The median would not do: half the lines can be such.
+ */
+export const cutsFarBelow = ({latest}: Chance, programRanks: readonly number[]): boolean => {
+    const ranks = programRanks.filter(rank => rank > 0).sort((a, b) => a - b);
+    const quartile = ranks.length >= LEAST_LINES ? ranks[Math.floor(ranks.length / 4)] : undefined;
+    return quartile !== undefined && (latest.minRank ?? 0) > FAR_BELOW * quartile;
 };
 
 /** A row without a figure is unknown, which is not the same as out of reach. */
-export const isOutOfReach = (reach: RowReach | null): boolean =>
-    reach?.chance.tier === 'unlikely' || reach?.chance.eligibility === 'ineligible';
+export const isOutOfReach = (chance: Pick<Chance, 'tier' | 'eligibility'> | null): boolean =>
+    chance?.tier === 'unlikely' || chance?.eligibility === 'ineligible';

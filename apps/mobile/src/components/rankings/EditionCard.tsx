@@ -26,7 +26,13 @@ export const EditionCard = ({edition, onChoose, children}: PropsWithChildren<Pro
     };
 
     return (
-        <Card title={source.name} style={styles.card}>
+        <Card
+            title={
+                list === '世界' && !source.name.includes('排名')
+                    ? `${source.name} 世界大学排名`
+                    : source.name
+            }
+            style={styles.card}>
             <Footnote>{source.about.join('')}</Footnote>
             <ChipRow>
                 {(listCount > 1 || source.kind === 'subjects') && (

@@ -32,7 +32,7 @@ export const ListPicker = ({edition: {source, year, list: current}, onPick, onCl
     const renderList = ({item: {name, field, size}}: {item: RankingList}) => (
         <ListRow
             title={name}
-            detail={joinDetails(field, `${size} 所院校`)}
+            detail={joinDetails(field && `${field}门类`, `${size} 所院校`)}
             right={name === current ? <Icon name="check" color={colors.accent} /> : undefined}
             onPress={() => onPick(name)}
         />

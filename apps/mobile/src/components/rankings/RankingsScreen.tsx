@@ -3,7 +3,6 @@ import type {RankingChoice, RankingEdition, RankingRow} from '@college-advisor/c
 import {useState} from 'react';
 import {useRankingSourcesQuery, useRankingTableInfiniteQuery} from '../../api/ratings';
 import type {ScreenProps} from '../../config/routes/root';
-import {ChipChoice} from '../shared/ChipGroup';
 import {EmptyState} from '../shared/EmptyState';
 import {Notice} from '../shared/Notice';
 import {PagedList} from '../shared/PagedList';
@@ -11,6 +10,7 @@ import {Footnote} from '../shared/ratings/Footnote';
 import {PARTIAL_RANKINGS} from '../shared/ratings/ranking-text';
 import {Screen} from '../shared/Screen';
 import {EditionCard} from './EditionCard';
+import {PublisherStrip} from './PublisherStrip';
 import {RankMark} from './RankMark';
 import {ReachSwitch} from './ReachSwitch';
 import {NoRows, TableControls} from './TableControls';
@@ -43,14 +43,10 @@ export const RankingsScreen = ({route, navigation}: ScreenProps<'Rankings'>) => 
     const choose = (choice: RankingChoice) => navigation.setParams({...NO_CHOICE, ...choice});
 
     const publishers = (
-        <ChipChoice
-            scroll
-            hideLabel
-            label="发布方"
-            surface="page"
-            options={sources.map(({name, shortName}) => ({value: name, label: shortName}))}
-            value={route.params?.ranking ?? edition?.source.name}
-            onChange={ranking => choose({ranking})}
+        <PublisherStrip
+            sources={sources}
+            chosen={route.params?.ranking ?? edition?.source.name}
+            onChoose={ranking => choose({ranking})}
         />
     );
     const header = (

@@ -16,7 +16,7 @@ export const RowChance = ({reach}: {reach: RowReach | null}) => {
     if (!reach) {
         return <Footnote>{`没有该校在${PROVINCES[province].name}本批次的录取数据`}</Footnote>;
     }
-    const {basis, chance} = reach;
+    const {basis, chance, suspect} = reach;
     const barred = chance.eligibility === 'ineligible';
     const percent =
         chance.probability === null || barred ? null : formatProbability(chance.probability);
@@ -27,7 +27,7 @@ export const RowChance = ({reach}: {reach: RowReach | null}) => {
     return (
         <View style={styles.chance}>
             <View style={styles.line}>
-                {percent && chance.tier && <TierTag tier={chance.tier} />}
+                {percent && chance.tier && !suspect && <TierTag tier={chance.tier} />}
                 {percent && (
                     <Text bold color="heading">
                         {percent}
@@ -38,7 +38,12 @@ export const RowChance = ({reach}: {reach: RowReach | null}) => {
                 </Text>
             </View>
             <Footnote>{describeCutOff(chance.latest)}</Footnote>
-            <ChanceTags chance={chance} />
+            {suspect && (
+                <Text variant="caption" color="amber">
+                    这条线比该校热门专业低很多，可能是中外合作或异地校区，请核对招生计划。
+                </Text>
+            )}
+            <ChanceTags chance={{...chance, grade: undefined}} />
         </View>
     );
 };

@@ -5,7 +5,7 @@ import {loadCatalogue} from '../catalogue';
 import type {Context} from '../context';
 import {loadGrades} from './grades';
 
-/** 电气工程及其自动化 is 电气工程 itself, 电气类 its category, and 电缆工程 a sibling. */
+/** 电气工程及其自动化 and 电气类 are 电气工程's own, and 电缆工程 is a sibling. */
 export const disciplineKinship = async (
     context: Context,
     discipline: DisciplineName,
@@ -15,10 +15,7 @@ export const disciplineKinship = async (
         if (name !== discipline.name && !disciplinesOf({name}).includes(discipline.code)) {
             return null;
         }
-        if (name.endsWith('类')) {
-            return 'category';
-        }
-        return name.startsWith(discipline.name) ? 'same' : 'related';
+        return name.endsWith('类') || name.startsWith(discipline.name) ? 'own' : 'sibling';
     });
 };
 
@@ -26,10 +23,5 @@ export const disciplineKinship = async (
 export const programKinship = async (context: Context, subject: string): Promise<KinshipOf> => {
     const programs = [...(await loadCatalogue(context)).programs.values()];
     const program = programs.find(({name, level}) => name === subject && level === 'bachelor');
-    return name => {
-        if (name === subject) {
-            return 'same';
-        }
-        return name === program?.category ? 'category' : null;
-    };
+    return name => (name === subject || name === program?.category ? 'own' : null);
 };

@@ -77,7 +77,7 @@ const buildList = async (context: Context, chosen: ChosenList): Promise<RankedLi
         return {institution, cells: {rank, overallRank, score, band, listedAs, ...changeOf(row)}};
     });
     const compared = rows.some(({cells}) => cells.previousRank !== null);
-    const ofOneKind = now.filter(({rank}) => parseRank(rank)?.prefix);
+    const ofOneKind = rows.map(({cells}) => cells).filter(({rank}) => parseRank(rank)?.prefix);
     const edition = describeEdition(chosen);
     const notes = listNotes(edition, {ofOneKind, compared, regrouped: regrouped.size > 0});
     return {edition: {...edition, comparedWith: compared ? edition.year - 1 : null, notes}, rows};

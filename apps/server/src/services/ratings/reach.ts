@@ -1,16 +1,42 @@
-import type {Batch} from '@college-advisor/contract/enums';
+import {TIERS, type Batch} from '@college-advisor/contract/enums';
 import type {RowReach} from '@college-advisor/contract/reach';
-import {subjectLine, type KinshipOf} from '@college-advisor/core/ratings/subject-line';
+import {rowsOf} from '@college-advisor/core/prediction/histories';
+import {
+    cutsFarBelow,
+    isOutOfReach,
+    subjectLine,
+    type KinshipOf,
+} from '@college-advisor/core/ratings/subject-line';
+import {groupAt} from '@college-advisor/core/results/groups';
 import {requireVip, type Caller} from '../accounts/caller';
 import type {CatalogueInstitution} from '../catalogue';
 import type {Context} from '../context';
-import {openForecast} from '../prediction/forecast';
+import {eligibilityOf, lineOpenTo} from '../prediction/electives';
+import {openForecast, type Forecast} from '../prediction/forecast';
+import {ordinaryRow, tableOf} from '../prediction/line-keys';
+import {positionOf} from '../prediction/standing';
 
 /** One table is read in one batch, because the two can rank students on different scales. */
 const batchOf = (institutions: readonly CatalogueInstitution[]): Batch =>
     institutions.filter(({row}) => row.level === 'junior').length * 2 > institutions.length
         ? 'junior'
         : 'bachelor';
+
+/** The verdict of `forecast.institution` without its figures, which a thousand rows cannot afford. */
+const institutionVerdict = ({open, standing, profile: {electives}}: Forecast, id: string) => {
+    const row = ordinaryRow(open, id);
+    if (row === undefined) {
+        return null;
+    }
+    const line = lineOpenTo(open, row, electives);
+    const tier = TIERS[groupAt(tableOf(open, line.kind), line.row, positionOf(standing))] ?? null;
+    return {tier, eligibility: eligibilityOf(open, line, electives)};
+};
+
+const programRanks = ({open}: Forecast, id: string): number[] => {
+    const programs = tableOf(open, 'programs');
+    return rowsOf(programs, id).map(row => programs.averageRank[row] ?? 0);
+};
 
 /** "Within my reach" is the "can I get in" check for a whole table, and has the same gate. */
 export const openReach = async (
@@ -21,19 +47,27 @@ export const openReach = async (
 ) => {
     requireVip(caller, '在榜单上查看录取机会');
     const forecast = await openForecast(context, caller, batchOf(institutions));
-    const programAt = (institutionId: string, kinship: KinshipOf) =>
+    const programAt = (id: string) =>
+        kinshipOf &&
         subjectLine(
-            forecast.chancesAt(institutionId, 'programs', name => kinship(name) !== null),
-            kinship,
+            forecast.chancesAt(id, 'programs', name => kinshipOf(name) !== null),
+            kinshipOf,
         );
-    const at = (institutionId: string): RowReach | null => {
-        const program = kinshipOf && programAt(institutionId, kinshipOf);
-        if (program) {
-            return {basis: 'program', chance: program};
-        }
-        const chance = forecast.institution(institutionId);
-        return chance && {basis: kinshipOf ? 'ceiling' : 'institution', chance};
+    return {
+        summary: {
+            batch: forecast.batch,
+            ...forecast.basisOf(kinshipOf ? 'programs' : 'institutions'),
+        },
+        excludes: (id: string) => isOutOfReach(programAt(id) ?? institutionVerdict(forecast, id)),
+        at: (id: string): RowReach | null => {
+            const program = programAt(id);
+            if (program) {
+                const suspect =
+                    !isOutOfReach(program) && cutsFarBelow(program, programRanks(forecast, id));
+                return {basis: 'program', chance: program, suspect};
+            }
+            const chance = forecast.institution(id);
+            return chance && {basis: kinshipOf ? 'ceiling' : 'institution', chance, suspect: false};
+        },
     };
-    const basis = forecast.basisOf(kinshipOf ? 'programs' : 'institutions');
-    return {summary: {batch: forecast.batch, ...basis}, at};
 };

@@ -1,7 +1,7 @@
 import {pageOf} from '@college-advisor/contract/inputs';
 import type {RowReach, TableQuery, TableRow} from '@college-advisor/contract/reach';
 import {institutionMatcher} from '@college-advisor/core/institution-filter';
-import {isOutOfReach, type KinshipOf} from '@college-advisor/core/ratings/subject-line';
+import type {KinshipOf} from '@college-advisor/core/ratings/subject-line';
 import type {Caller} from '../accounts/caller';
 import type {CatalogueInstitution} from '../catalogue';
 import type {Context} from '../context';
@@ -46,12 +46,13 @@ export const readTable = async <Cells>(
     const found = rows.filter(row => matches(row.institution));
     const institutions = rows.map(row => row.institution);
     const reach = query.reach && (await openReach(context, caller, institutions, kinshipOf));
-    const reachOf = (row: Listed<Cells>) => reach?.at(row.institution.row.id) ?? null;
     const kept =
-        query.reach === 'likely' ? found.filter(row => !isOutOfReach(reachOf(row))) : found;
+        query.reach === 'likely'
+            ? found.filter(row => !reach?.excludes(row.institution.row.id))
+            : found;
     const {items, total} = pageOf(kept, query);
     return {
-        items: items.map(row => toRow(row, reachOf(row))),
+        items: items.map(row => toRow(row, reach?.at(row.institution.row.id) ?? null)),
         total,
         reach: reach ? {...reach.summary, hidden: found.length - total} : null,
     };

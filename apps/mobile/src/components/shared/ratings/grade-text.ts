@@ -1,6 +1,6 @@
 import type {DisciplineGrade} from '@college-advisor/contract/grades';
 
-export const PARTIAL_GRADES = '目前只收录了部分学科的领先院校，不是完整结果。';
+export const PARTIAL_GRADES = '目前只收录了部分领先院校，不是完整结果。';
 
 /** Why a grade was published under another name, or is shared. */
 export const evaluatedAsText = ({
