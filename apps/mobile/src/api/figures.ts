@@ -1,13 +1,7 @@
 import {
-    admissionRecordsSchema,
     batchLinesSchema,
-    scoreTrendSchema,
-    type AdmissionRecords,
-    type AdmissionRecordsQuery,
     type BatchLines,
     type BatchLinesQuery,
-    type ScoreTrend,
-    type ScoreTrendQuery,
 } from '@college-advisor/contract/figures';
 import {api} from './base-api';
 
@@ -21,19 +15,7 @@ const figuresApi = api.injectEndpoints({
                 offline: true,
             }),
         }),
-        scoreTrend: build.query<ScoreTrend, ScoreTrendQuery>({
-            query: params => ({
-                url: '/score-trend',
-                params,
-                schema: scoreTrendSchema,
-                offline: true,
-            }),
-        }),
-        admissionRecords: build.query<AdmissionRecords, AdmissionRecordsQuery>({
-            query: params => ({url: '/admission-records', params, schema: admissionRecordsSchema}),
-            providesTags: ['Vip'],
-        }),
     }),
 });
 
-export const {useBatchLinesQuery, useScoreTrendQuery, useAdmissionRecordsQuery} = figuresApi;
+export const {useBatchLinesQuery} = figuresApi;

@@ -23,6 +23,8 @@ const ids = await writeFigures(server, {
         {institution: '海滨大学', admissionType: '马来西亚分校', minRank: 6000},
         {institution: '药科大学', programName: '药学', electives: '物理+化学', minRank: 30_000},
         {institution: '药科大学', programName: '营销', electives: '不限', minRank: 29_000},
+        {institution: '药科大学', programName: '临床医学', minRank: 28_000},
+        {institution: '海滨大学', admissionType: '护理类', minRank: 30_000},
         {institution: '分组大学', groupCode: '1', electives: '不限', minRank: 12_000},
         {institution: '分组大学', groupCode: '2', electives: '物理+化学', minRank: 40_000},
         {institution: '分组大学', groupCode: '3', electives: '物理+化学', minRank: 41_000},
@@ -86,10 +88,13 @@ describe('the working behind a figure', () => {
     });
 
     it('keeps an overseas campus apart from the main one', async () => {
-        const {lines} = await analyse(await ranked(2300), ids.海滨大学);
-        expect(lines).toMatchObject([
+        const user = await ranked(2300);
+        const {body} = await predictFor(user, {filters: {keyword: '海滨'}});
+        expect(rowsOf(body)).toMatchObject([{label: '境外校区', tier: 'safety'}]);
+        expect((await analyse(user, ids.海滨大学)).lines).toMatchObject([
             {label: null, tier: 'unlikely'},
-            {label: '境外校区', tier: 'safety'},
+            {label: '境外校区'},
+            {label: '护理类'},
         ]);
     });
 });
@@ -97,9 +102,12 @@ describe('the working behind a figure', () => {
 describe('a student without chemistry', async () => {
     const user = await ranked(12_000, {electives: ['physics', 'biology', 'geography']});
 
-    it('is not offered a program that needs it', async () => {
+    it('is not offered a program that needs it, and one that usually does comes last', async () => {
         const {body} = await predictFor(user, {view: 'programs'});
-        expect(rowsOf(body).map(row => row.programName)).toEqual(['营销']);
+        expect(rowsOf(body)).toMatchObject([
+            {programName: '营销', eligibility: 'eligible'},
+            {programName: '临床医学', eligibility: 'likelyMismatch'},
+        ]);
         expect((await analyse(user, ids.药科大学)).programs.at(-1).eligibility).toBe('ineligible');
     });
 
@@ -114,7 +122,7 @@ describe('notices', () => {
         const {body} = await predictFor(await ranked(12_000));
         expect(body.yearsUsed).toEqual([2025, 2024, 2023, 2022]);
         expect(body.notices.find(({code}) => code === 'missingYears').message).toBe(
-            '缺少 2026 年的录取记录，预测依据的是 2022、2023、2024、2025 年。',
+            '缺少 2026 年的录取记录，预测依据的是 2022–2025 年。',
         );
     });
 

@@ -1,11 +1,13 @@
 import {TIERS, type ScoreMode} from '@college-advisor/contract/enums';
-import {cutsInsideBand, tierIndexAt} from '../prediction/histories';
+import {cutsInsideBand} from '../prediction/histories';
 import type {Histories} from '../prediction/market';
+import {BOUNDED_TIERS} from '../prediction/tiers';
 import type {Selection} from './selection';
 
 /** A row's group is the index of its tier in `TIERS`, or this where it has no probability. */
 export const UNRATED = TIERS.length;
 const LEFT_OUT = UNRATED + 1;
+const BOUNDS = BOUNDED_TIERS.length;
 
 export interface Position {
     /** Null where no ranks are published; infinite for a student who may not file at all. */
@@ -15,41 +17,76 @@ export interface Position {
     inTopBand: boolean;
 }
 
-export const groupAt = (histories: Histories, row: number, position: Position): number => {
-    const {rank, mode, inTopBand} = position;
-    if (rank === null) {
+const groupAmong = (
+    histories: Histories,
+    boundaries: Uint32Array,
+    row: number,
+    rank: number,
+    inTopBand: boolean,
+): number => {
+    const start = row * BOUNDS;
+    if (rank <= boundaries[start]!) {
+        return 0;
+    }
+    if (histories.averageRank[row] === 0 || (inTopBand && cutsInsideBand(histories, row, rank))) {
         return UNRATED;
     }
-    const tier = tierIndexAt(histories, row, rank, mode);
-    const undecided = inTopBand && tier > 0 && cutsInsideBand(histories, row, rank);
-    return tier < 0 || undecided ? UNRATED : tier;
-};
-
-/** The group of each selected row. */
-export const assignGroups = (histories: Histories, selection: Selection, position: Position) => {
-    const groups = new Uint8Array(histories.count);
-    for (let row = 0; row < groups.length; row++) {
-        groups[row] = selection[row] ? groupAt(histories, row, position) : LEFT_OUT;
+    let tier = BOUNDS;
+    while (rank <= boundaries[start + tier - 1]!) {
+        tier--;
     }
-    return groups;
+    return tier;
 };
 
-/** How many rows each group holds, by group. */
-export const countGroups = (groups: Uint8Array): number[] => {
+/** The formula's tier, found from the stored boundaries without evaluating it. */
+export const groupAt = (histories: Histories, row: number, {rank, mode, inTopBand}: Position) =>
+    rank === null
+        ? UNRATED
+        : groupAmong(histories, histories.boundaries[mode], row, rank, inTopBand);
+
+/**
+ * The group at each place of a strategy's order, and each group's total. This one pass over tens of
+ * thousands of rows is most of a prediction's work, so nothing in it is looked up twice.
+ */
+export const assignGroups = (
+    histories: Histories,
+    order: Uint32Array,
+    selection: Selection,
+    {rank, mode, inTopBand}: Position,
+) => {
+    const boundaries = histories.boundaries[mode];
+    const groups = new Uint8Array(order.length);
     const totals = new Uint32Array(LEFT_OUT + 1);
-    for (let row = 0; row < groups.length; row++) {
-        totals[groups[row]!]!++;
+    for (let place = 0; place < order.length; place++) {
+        const row = order[place]!;
+        let group = LEFT_OUT;
+        if (selection[row]) {
+            group =
+                rank === null ? UNRATED : groupAmong(histories, boundaries, row, rank, inTopBand);
+        }
+        groups[place] = group;
+        totals[group]!++;
     }
-    return [...totals.subarray(0, LEFT_OUT)];
+    return {groups, totals};
 };
 
-/** The first `count` rows of one group, in a strategy's order. */
-export const firstRows = (groups: Uint8Array, order: Uint32Array, group: number, count: number) => {
-    const rows: number[] = [];
-    for (let at = 0; at < order.length && rows.length < count; at++) {
-        if (groups[order[at]!] === group) {
-            rows.push(order[at]!);
-        }
+/** The first `count` rows of one group, with the doubtful ones last. */
+export const firstRows = (
+    groups: Uint8Array,
+    order: Uint32Array,
+    {
+        group,
+        count,
+        isDoubtful,
+    }: {group: number; count: number; isDoubtful: (row: number) => boolean},
+): number[] => {
+    const sound: number[] = [];
+    const doubtful: number[] = [];
+    let place = groups.indexOf(group);
+    while (place >= 0 && sound.length < count) {
+        const row = order[place]!;
+        (isDoubtful(row) ? doubtful : sound).push(row);
+        place = groups.indexOf(group, place + 1);
     }
-    return rows;
+    return sound.concat(doubtful).slice(0, count);
 };

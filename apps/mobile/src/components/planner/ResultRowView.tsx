@@ -20,7 +20,11 @@ export const ResultRowView = memo(({row, batch, last}: Props) => {
         <ChanceRow
             chance={row}
             batch={batch}
-            title={row.institutionName}
+            title={
+                row.label && !row.programName
+                    ? `${row.institutionName}（${row.label}）`
+                    : row.institutionName
+            }
             badges={row.badges}
             last={last}>
             {row.programName || row.groupCode ? <Text>{lineName(row)}</Text> : null}

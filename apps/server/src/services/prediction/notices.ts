@@ -172,7 +172,7 @@ const RULES: Rule[] = [
         'info',
         ({profile}) =>
             profile.electives.length > 0 &&
-            '已排除选科不符的志愿。多数记录没有写明选科要求，请以今年的招生计划为准。',
+            '已排除选科不符的志愿，可能不符的排在每档最后。多数记录没有写明选科要求，请以今年的招生计划为准。',
     ],
     [
         'filingChanceOnly',

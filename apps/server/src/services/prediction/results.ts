@@ -8,7 +8,6 @@ import type {
 import {checkElectives} from '@college-advisor/core/names/electives';
 import {
     assignGroups,
-    countGroups,
     firstRows,
     groupAt,
     UNRATED,
@@ -16,7 +15,7 @@ import {
 } from '@college-advisor/core/results/groups';
 import {keepWhere, type Selection} from '@college-advisor/core/results/selection';
 import {chanceOf, type Applicant} from './chances';
-import {lineOpenTo} from './electives';
+import {eligibilityOf, lineOpenTo} from './electives';
 import {tableOf, type LineRef} from './line-keys';
 import {selectRows} from './select-rows';
 
@@ -45,24 +44,29 @@ const replaceClosedLines = ({open, subjects}: Applicant, selection: Selection) =
 
 /** Sorts a view's rows into tiers. Only the rows asked for are ever turned into objects. */
 export const resultsFor = (applicant: Applicant, {view, strategy, filters = {}}: ResultQuery) => {
-    const {open} = applicant;
+    const {open, subjects} = applicant;
     const table = tableOf(open, view);
     const selection = selectRows(applicant, view, filters);
     const standIns = view === 'institutions' ? replaceClosedLines(applicant, selection) : null;
-    const groupsAt = (position: Position) => {
-        const groups = assignGroups(table, selection, position);
-        standIns?.forEach((line, row) => {
-            groups[row] = groupAt(tableOf(open, line.kind), line.row, position);
-        });
-        return groups;
-    };
-    const groups = groupsAt(applicant.position);
-    const totals = countGroups(groups);
-    const total = (group: ResultGroup) => totals[indexOf(group)]!;
     const order = open.ordering(table, strategy);
+    const groupsAt = (position: Position) => {
+        const assigned = assignGroups(table, order.rows, selection, position);
+        standIns?.forEach((line, row) => {
+            const group = groupAt(tableOf(open, line.kind), line.row, position);
+            assigned.groups[order.rows.indexOf(row)] = group;
+            assigned.totals[group]!++;
+        });
+        return assigned;
+    };
+    const {groups, totals} = groupsAt(applicant.position);
+    const total = (group: ResultGroup) => totals[indexOf(group)]!;
+
+    const lineAt = (row: number): LineRef => standIns?.get(row) ?? {kind: view, row};
+    const isDoubtful = (row: number) =>
+        subjects.length > 0 && eligibilityOf(open, lineAt(row), subjects) === 'likelyMismatch';
 
     const resultRow = (row: number): ResultRow => {
-        const chance = chanceOf(applicant, standIns?.get(row) ?? {kind: view, row});
+        const chance = chanceOf(applicant, lineAt(row));
         const summary = open.catalogue.institutions.get(chance.institutionId)?.summary;
         const key = order.keyAt(row);
         return Object.assign(chance, {
@@ -77,11 +81,15 @@ export const resultsFor = (applicant: Applicant, {view, strategy, filters = {}}:
         sortedBy: order.sortedBy,
         total,
         rows: (group: ResultGroup, start = 0, end = Infinity): ResultRow[] =>
-            firstRows(groups, order.rows, indexOf(group), Math.min(end, total(group)))
+            firstRows(groups, order.rows, {
+                group: indexOf(group),
+                count: Math.min(end, total(group)),
+                isDoubtful,
+            })
                 .slice(start)
                 .map(resultRow),
         /** Each tier's total if the student stood elsewhere. */
-        totalsAt: (position: Position) => countGroups(groupsAt(position)).slice(0, UNRATED),
+        totalsAt: (position: Position) => [...groupsAt(position).totals.slice(0, UNRATED)],
     };
 };
 export type Results = ReturnType<typeof resultsFor>;

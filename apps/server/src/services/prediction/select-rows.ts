@@ -1,3 +1,4 @@
+import type {AdmissionType} from '@college-advisor/contract/line-traits';
 import type {ResultFilters, ResultView} from '@college-advisor/contract/prediction';
 import {
     foldForSearch,
@@ -7,11 +8,30 @@ import {
 import {checkElectives} from '@college-advisor/core/names/electives';
 import {memoise} from '@college-advisor/core/names/memoise';
 import {rowsOf} from '@college-advisor/core/prediction/histories';
+import type {Histories} from '@college-advisor/core/prediction/market';
 import {keepWhere, selectAll, type Selection} from '@college-advisor/core/results/selection';
 import type {Applicant} from './chances';
 import {tableOf} from './line-keys';
 
+/** Lines for a few programs only. As rows they would pass for the whole institution's. */
+const PART_OF_INSTITUTION = /^(护理类|航海类|单列专业|联合培养)$/u;
+
 const folded = memoise(foldForSearch);
+
+const ofTypes = (table: Histories, special: readonly AdmissionType[]): Selection => {
+    const selection = selectAll(table);
+    keepWhere(selection, table, 'type', type => type === 'ordinary' || special.includes(type));
+    return selection;
+};
+
+const ordinarySelections = new WeakMap<Histories, Selection>();
+
+/** Nearly every request starts from these rows, so they are found once and copied. */
+const ordinaryRows = (table: Histories): Selection => {
+    const selection = ordinarySelections.get(table) ?? ofTypes(table, []);
+    ordinarySelections.set(table, selection);
+    return selection.slice();
+};
 
 export const isSet = (filter: string | unknown[] | undefined): boolean => Boolean(filter?.length);
 
@@ -24,13 +44,11 @@ export const selectRows = (
     const {open, subjects} = applicant;
     const {admissionTypes = [], stage, program, ...ofInstitutions} = filters;
     const table = tableOf(open, view);
-    const selection = selectAll(table);
-    keepWhere(
-        selection,
-        table,
-        'type',
-        type => type === 'ordinary' || admissionTypes.includes(type),
-    );
+    const selection =
+        admissionTypes.length > 0 ? ofTypes(table, admissionTypes) : ordinaryRows(table);
+    if (view === 'institutions' && !admissionTypes.includes('other')) {
+        keepWhere(selection, table, 'label', label => !PART_OF_INSTITUTION.test(label ?? ''));
+    }
     if (stage && open.staged) {
         // Many tables do not say which of the two batches a line is in; those lines stay.
         keepWhere(selection, table, 'stage', own => own === null || own === stage);

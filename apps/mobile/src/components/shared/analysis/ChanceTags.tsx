@@ -6,11 +6,14 @@ import {BadgeTags, Tag} from '../Tag';
 
 const BADGES_SHOWN = 2;
 
-const tagsOf = ({label, stage, grade, eligibility, insufficientData, flags, latest}: Chance) => {
+const tagsOf = (chance: Chance) => {
+    const {programName, groupCode, label, stage, grade} = chance;
+    const {eligibility, insufficientData, flags, latest} = chance;
     const tags: [string | false | null | undefined, Tone][] = [
         [grade && `学科 ${grade.grade}`, 'green'],
         [stage && STAGE_NAMES[stage], 'grey'],
-        [label, 'amber'],
+        // Other lines carry their label in their title.
+        [(programName ?? groupCode) && label, 'amber'],
         [eligibility === 'ineligible' && '选科不符', 'danger'],
         [eligibility === 'likelyMismatch' && '选科可能不符', 'danger'],
         [insufficientData && '数据不足', 'amber'],

@@ -34,7 +34,7 @@ export const Explanations = ({notices}: {notices: ServerNotice[]}) => {
                 <Text variant="caption" color="secondary" style={styles.words}>
                     {notes[0].message}
                     <Text variant="caption" color="accent" bold>
-                        全部 {notes.length} 条说明
+                        更多说明
                     </Text>
                 </Text>
             </Touchable>
