@@ -13,10 +13,12 @@ export const summarise = (list: ListFacts, advice: readonly Advice[]): Summary =
     const [worst] = advice;
     if (worst && worst.severity !== 'info') {
         const nothingKnown = list.missChance === null && worst.severity !== 'danger';
+        // Landing chances leave 退档 out, so beside that warning they would only soothe.
+        const landing = worst.code === 'rejectionRisk' ? '' : likeliestLanding(list);
         return {
             verdict: nothingKnown ? 'unknown' : worst.severity,
             headline: nothingKnown ? '还算不出整体概率' : worst.title,
-            summary: `${worst.title}。${worst.message}${likeliestLanding(list)}`,
+            summary: `${worst.title}。${worst.message}${landing}`,
         };
     }
     const safeties = list.slots.filter(slot => slot.realSafety);

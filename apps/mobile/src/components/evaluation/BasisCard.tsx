@@ -1,16 +1,19 @@
 import {SUBJECT_NAMES} from '@college-advisor/contract/enums';
 import type {Evaluation} from '@college-advisor/contract/evaluation-report';
-import {formatDateTime, joinDetails} from '../../utils/format';
+import {formatDateTime} from '../../utils/format';
 import {Card} from '../shared/Card';
 import {Text} from '../shared/Text';
-import {describeCohort, describeStanding} from './wording';
 
 /** What the report froze. */
 export const BasisCard = ({report}: {report: Evaluation}) => {
     const {student, yearsUsed, officialChoices, slotCount} = report;
     const notes = [
         `评估于 ${formatDateTime(report.createdAt)}，之后修改成绩或更新数据都不会改变这份报告。`,
-        yearsUsed.length > 0 && `用到 ${yearsUsed.join('、')} 年的录取记录。`,
+        student.electives.length > 0 &&
+            `选考科目：${student.electives.map(subject => SUBJECT_NAMES[subject]).join('、')}。`,
+        yearsUsed.length > 0 &&
+            !report.notices.some(({code}) => code === 'missingYears') &&
+            `用到 ${yearsUsed.join('、')} 年的录取记录。`,
         officialChoices > slotCount &&
             `正式志愿表可填 ${officialChoices} 个志愿，这里只评估了其中 ${slotCount} 个。`,
         report.backtestEstimated &&
@@ -20,13 +23,6 @@ export const BasisCard = ({report}: {report: Evaluation}) => {
     ];
     return (
         <Card title="评估依据">
-            <Text>
-                {joinDetails(
-                    describeCohort(report),
-                    student.electives.map(subject => SUBJECT_NAMES[subject]).join('、'),
-                )}
-                {`\n${describeStanding(student)}`}
-            </Text>
             {notes.map(
                 note =>
                     note && (

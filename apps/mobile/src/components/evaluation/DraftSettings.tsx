@@ -34,7 +34,7 @@ export const DraftSettings = ({draft, onBatch, onCount}: Props) => {
                     <Text variant="rowTitle">志愿个数</Text>
                     <Text variant="caption" color="secondary">
                         {`${PROVINCES[province].name}${BATCH_NAMES[batch]}可填 ${choices} 个`}
-                        {choices > count && '，这里评估其中一部分'}
+                        {choices > count && '，这里是一部分'}
                     </Text>
                 </View>
                 <IconButton

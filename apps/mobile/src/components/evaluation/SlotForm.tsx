@@ -12,14 +12,13 @@ import {ruleOf} from '../../app/place-choice';
 import type {Draft} from '../../app/slices/listDraft';
 import {spacing} from '../../config/theme';
 import {Button} from '../shared/Button';
-import {Chip} from '../shared/Chip';
-import {ChipRow} from '../shared/ChipGroup';
 import {SampleNotice} from '../shared/Notice';
 import {SearchBox} from '../shared/SearchBox';
 import {Sheet} from '../shared/Sheet';
 import {Text} from '../shared/Text';
 import {ToggleRow} from '../shared/ToggleRow';
 import {useForm} from '../shared/use-form';
+import {ChosenPrograms} from './ChosenPrograms';
 import {GroupField} from './GroupField';
 import {NoPrograms} from './NoPrograms';
 import {ProgramOption} from './ProgramOption';
@@ -73,30 +72,13 @@ export const SlotForm = ({title, draft, slot, onReplace, onFinish}: Props) => {
             {reassignment && (
                 <ToggleRow
                     label="服从调剂"
-                    hint="所选专业都没录上时，接受分到其他专业；不服从会被退档。"
+                    hint="所选专业没录上就接受别的，否则会退档"
                     value={acceptsReassignment !== false}
                     onChange={value => form.setFieldValue('acceptsReassignment', value)}
                 />
             )}
             {unit === 'group' && <GroupField groups={groups} field={form.field('groupCode')} />}
-            <Text bold color="secondary">
-                {limit === 1
-                    ? '专业（选 1 个）'
-                    : `专业（已选 ${programs.length} 个，最多 ${limit} 个）`}
-            </Text>
-            {programs.length > 0 && (
-                <ChipRow>
-                    {programs.map(program => (
-                        <Chip
-                            key={program.code}
-                            icon="close"
-                            label={program.name}
-                            accessibilityLabel={`去掉${program.name}`}
-                            onPress={() => toggle(program)}
-                        />
-                    ))}
-                </ChipRow>
-            )}
+            <ChosenPrograms programs={programs} limit={limit} onRemove={toggle} />
             <SampleNotice sample={sample} />
             {offered.length >= SEARCHABLE_FROM && (
                 <SearchBox

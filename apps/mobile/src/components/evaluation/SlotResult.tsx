@@ -30,6 +30,7 @@ const changeText = ({previous, probability}: SlotReport): string | false =>
 
 const Tags = ({slot, rejectionRisk, compared}: Props) => {
     const status = STATUS_NAMES[slot.status];
+    const filing = describeFiling(slot);
     const change = compared && changeText(slot);
     return (
         <TagRow>
@@ -42,6 +43,11 @@ const Tags = ({slot, rejectionRisk, compared}: Props) => {
             {slot.label && <Tag label={slot.label} tone="amber" />}
             {slot.insufficientData && <Tag label="数据不足" />}
             {change && <Tag label={change} tone="accent" />}
+            {filing !== '' && (
+                <Text variant="caption" color="secondary">
+                    {filing}
+                </Text>
+            )}
         </TagRow>
     );
 };
@@ -50,7 +56,7 @@ export const SlotResult = (props: Props) => {
     const {slot, index, landingPercent} = props;
     const [open, setOpen] = useState(false);
     const [latest] = slot.history;
-    const filing = describeFiling(slot);
+
     return (
         <View testID={`slot-result-${index + 1}`} style={styles.row}>
             <SlotNumber index={index} />
@@ -58,11 +64,7 @@ export const SlotResult = (props: Props) => {
                 <View style={styles.head}>
                     <View style={styles.words}>
                         <Text variant="rowTitle">{slot.institutionName}</Text>
-                        {filing !== '' && (
-                            <Text variant="caption" color="secondary">
-                                {filing}
-                            </Text>
-                        )}
+
                         <Tags {...props} />
                     </View>
                     <View>

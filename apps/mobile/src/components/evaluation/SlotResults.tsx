@@ -16,6 +16,7 @@ export const SlotResults = ({report}: {report: Evaluation}) => {
         <Card title="可能落在哪里">
             <Text variant="caption" color="secondary">
                 过线概率只看这一个志愿；前面的都没投上才轮得到它，所以最终投进去的机会更小。蓝条是各专业的概率。
+                {rejected.length > 0 && '这些机会都没有扣除退档的风险。'}
             </Text>
             {slots.map((slot, index) => (
                 <SlotResult

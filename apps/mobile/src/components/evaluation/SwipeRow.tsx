@@ -45,6 +45,7 @@ export const SwipeRow = ({children, ...props}: PropsWithChildren<Props>) => (
 );
 
 const styles = StyleSheet.create({
-    actions: {flexDirection: 'row'},
+    // In a browser, the library's wrapper would go on ignoring presses after the row has opened.
+    actions: {flexDirection: 'row', pointerEvents: 'auto'},
     action: {minWidth: 68, alignItems: 'center', justifyContent: 'center'},
 });

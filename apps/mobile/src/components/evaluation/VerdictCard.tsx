@@ -2,12 +2,19 @@ import type {Evaluation} from '@college-advisor/contract/evaluation-report';
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, spacing, tones} from '../../config/theme';
+import {joinDetails} from '../../utils/format';
 import {Card} from '../shared/Card';
 import {Icon} from '../shared/Icon';
 import {SampleNotice} from '../shared/Notice';
 import {Ring} from '../shared/Ring';
 import {Text} from '../shared/Text';
-import {backtestLabel, overallText, VERDICT_TONES} from './wording';
+import {
+    backtestLabel,
+    describeCohort,
+    describeStanding,
+    overallText,
+    VERDICT_TONES,
+} from './wording';
 
 /** The ring takes colour only on a sound list: a high formula figure must not reassure by itself. */
 const Figures = ({report}: {report: Evaluation}) => {
@@ -42,7 +49,7 @@ const Figures = ({report}: {report: Evaluation}) => {
             </View>
             {rejection && (
                 <Text variant="caption" color="danger" bold>
-                    这两个数只算能不能投档，没有扣除退档的风险。
+                    这两个数没有扣除退档的风险，不能因此放心。
                 </Text>
             )}
             <Text variant="caption" color="secondary">
@@ -59,6 +66,9 @@ export const VerdictCard = ({report, children}: PropsWithChildren<{report: Evalu
     return (
         <Card>
             <SampleNotice sample={report.sample} />
+            <Text variant="caption" color="secondary">
+                {joinDetails(describeCohort(report), describeStanding(report.student))}
+            </Text>
             <View style={styles.headline}>
                 <Icon
                     name={verdict === 'sound' ? 'checkCircle' : 'warning'}

@@ -19,6 +19,7 @@ const openEditor = async (options = {}) => {
 const pickInstitution = async (position, name) => {
     await press(`添加第 ${position} 志愿`);
     await typeInto('搜索院校名称', name);
+    await screen.findByText('已显示全部 1 条');
     await press(name);
 };
 
@@ -86,7 +87,8 @@ test('a refusal is shown on its slot, and the draft stays', async () => {
     await sees('第 2 志愿：与第 1 志愿重复');
     expect((await slotAt(2)).getByText('与第 1 志愿重复')).toBeOnTheScreen();
 
-    await press('删除第 2 志愿');
+    await press('与第 1 志愿重复');
+    await press('删除');
     expect(screen.queryByText(/重复/)).toBeNull();
 });
 
@@ -141,16 +143,18 @@ test('history renames and deletes, and asks before a report replaces the draft',
     const slots = [{institutionId: ids.半1大学}];
     await user.post('/evaluations', {batch: 'bachelor', slots, title: '初稿'});
     await press('历史');
-    await press('重命名「初稿」');
+    await press('初稿');
+    await press('重命名');
     await typeInto('报告名称', '定稿');
     await press('保存');
-    await press('定稿');
+    await waitFor(() => expect(screen.queryByLabelText('报告名称')).toBeNull());
     await press('修改志愿');
     await press('替换');
     expect((await slotAt(1)).getByText('半1大学')).toBeOnTheScreen();
 
     await press('历史');
-    await press('删除「定稿」');
+    await press('定稿');
+    await press('删除这份评估');
     await press('确认删除');
     await sees('还没有评估过');
     await waitFor(async () => expect((await user.get('/evaluations')).body.total).toBe(0));

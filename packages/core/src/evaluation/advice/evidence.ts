@@ -58,7 +58,7 @@ export const volatileHistory: Rule = ({slots}) =>
         }),
     );
 
-/** Both of these slots fall back on the institution's line, which is that of its easiest choice. */
+/** The institution's line is standing in for a group's or a program's. */
 export const institutionLineOnly: Rule = ({slots, rule}) => {
     const borrowing = slots.filter(
         slot => slot.status === 'scored' && slot.basis === 'institution',
@@ -68,13 +68,13 @@ export const institutionLineOnly: Rule = ({slots, rule}) => {
             code: 'programMissing',
             severity: 'warning',
             title: '还没有选专业',
-            message: `本省一个志愿就是一所院校的一个专业。${names}没有选专业，暂按院校线估算，多数专业会更难。`,
+            message: `本省一个志愿就是一所院校的一个专业。${names}没有选专业，暂按院校线估算，具体专业可能难得多。`,
         }));
     }
     return findingFor(rule.unit === 'group' ? borrowing : [], names => ({
         code: 'groupUnknown',
         severity: 'info',
         title: '按院校线估算，专业组可能更高',
-        message: `${names}没有对应专业组的往年位次，按院校线估算。你要报的专业组分数线可能更高，请同时看所选专业的概率。`,
+        message: `${names}没有对应专业组的往年位次，按院校线估算。你要报的专业组分数线可能更高，个别专业也可能低于院校线，请同时看所选专业的概率。`,
     }));
 };

@@ -7,7 +7,7 @@ const WORTH_SAYING = 0.02;
 const SERIOUS = 0.05;
 
 const explain = (slot: PlacedSlot, filing: number, program: number | null): string => {
-    const filed = `投进去的概率是 ${formatProbability(filing)}`;
+    const filed = `按${slot.basis === 'group' ? '专业组' : '院校'}线，投进去的概率是 ${formatProbability(filing)}`;
     if (program !== null) {
         return `${filed}，但所选专业里最有把握的只有 ${formatProbability(program)}`;
     }

@@ -49,13 +49,17 @@ export interface Finding extends Advice {
 
 export type Rule = (list: ListFacts) => Finding[];
 
-export const positionsOf = (slots: readonly PlacedSlot[]): number[] =>
-    slots.map(slot => slot.position);
+const positionsOf = (slots: readonly PlacedSlot[]): number[] => slots.map(slot => slot.position);
 
-/** 第 2 志愿（郑州大学）, or 第 2、5 志愿 for several. */
+/** 第 2 志愿（郑州大学）, or for several 第 2、5 志愿 or 第 2 至 9 志愿. */
 export const nameSlots = (slots: readonly PlacedSlot[]): string => {
-    const only = slots.length === 1 ? slots[0] : undefined;
-    return `第 ${positionsOf(slots).join('、')} 志愿${only ? `（${only.offer.institutionName}）` : ''}`;
+    const [first, last] = [slots[0], slots.at(-1)];
+    if (first && first === last) {
+        return `第 ${first.position} 志愿（${first.offer.institutionName}）`;
+    }
+    return first && last && slots.length > 2 && last.position - first.position < slots.length
+        ? `第 ${first.position} 至 ${last.position} 志愿`
+        : `第 ${positionsOf(slots).join('、')} 志愿`;
 };
 
 /** One finding for all the slots that share a fault, or none if no slot has it. */
