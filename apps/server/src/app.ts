@@ -4,12 +4,12 @@ import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import {z} from 'zod';
 import {serveApiReference} from './plugins/api-reference';
 import {requireSignIn} from './plugins/authentication';
-import {controlCaching} from './plugins/caching';
+import {forbidCaching, revalidateByEtag} from './plugins/caching';
 import {refuseUnknownRoute, replyWithError} from './plugins/errors';
 import {parseJsonBodies} from './plugins/json-body';
 import {loggerOptions} from './plugins/logging';
 import {serveWebApp} from './plugins/web-app';
-import {ALL_ROUTES} from './routes';
+import {CATALOGUE_ROUTES, PERSONAL_ROUTES} from './routes';
 import type {Context} from './services/context';
 
 z.config(z.locales.zhCN());
@@ -36,10 +36,15 @@ export const buildApp = async (context: Context, webRoot?: string): Promise<Fast
     if (webRoot) {
         await serveWebApp(app, webRoot);
     }
-    await app.register(async api => {
-        await controlCaching(api);
-        requireSignIn(api, context);
-        ALL_ROUTES.forEach(addRoutes => addRoutes(api.withTypeProvider(), context));
-    });
+    for (const [routes, controlCaching] of [
+        [PERSONAL_ROUTES, forbidCaching],
+        [CATALOGUE_ROUTES, revalidateByEtag],
+    ] as const) {
+        await app.register(async api => {
+            await controlCaching(api);
+            requireSignIn(api, context);
+            routes.forEach(addRoutes => addRoutes(api.withTypeProvider(), context));
+        });
+    }
     return app;
 };

@@ -33,7 +33,8 @@ export const replyWithError = (
     reply: FastifyReply,
 ) => {
     const known = asRefusal(error);
-    if (!known) {
+    const clientLeft = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (!known && !clientLeft) {
         request.log.error({req: request, failure: describeFailure(error)}, 'request failed');
     }
     if (known instanceof TooManyRequests) {

@@ -15,20 +15,24 @@ import {disciplineRoutes} from './disciplines';
 import {assessmentRoutes} from './assessments';
 import {articleRoutes} from './articles';
 
-export const ALL_ROUTES: Routes[] = [
+/** Reference data, which changes only with an import. */
+export const CATALOGUE_ROUTES: Routes[] = [
+    figureRoutes,
+    institutionRoutes,
+    programRoutes,
+    rankingRoutes,
+    disciplineRoutes,
+    articleRoutes,
+];
+
+export const PERSONAL_ROUTES: Routes[] = [
     healthRoutes,
     accountRoutes,
     vipRoutes,
     familyRoutes,
     referrerRoutes,
     predictionRoutes,
-    figureRoutes,
     evaluationRoutes,
-    institutionRoutes,
-    programRoutes,
     favoriteRoutes,
-    rankingRoutes,
-    disciplineRoutes,
     assessmentRoutes,
-    articleRoutes,
 ];
