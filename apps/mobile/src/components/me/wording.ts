@@ -4,9 +4,6 @@ import {formatDate} from '../../utils/format';
 /** 8820 reads ¥88.2, and 3000 reads ¥30. */
 export const formatPrice = (fen: number): string => `¥${fen / 100}`;
 
-/** In fours, for reading aloud. Typing it back with the spaces works too. */
-export const formatCode = (code: string): string => code.replace(/(.{4})(?=.)/g, '$1 ');
-
 export const describeVip = ({vip, vipExpiresAt, vipSource}: Account): string => {
     if (!vipExpiresAt) {
         return '尚未开通 VIP';

@@ -9,7 +9,7 @@ import {Button} from '../../shared/Button';
 import {Card} from '../../shared/Card';
 import {ErrorNotice, Notice} from '../../shared/Notice';
 import {Text} from '../../shared/Text';
-import {formatCode} from '../wording';
+import {formatCode} from '../../../utils/format-code';
 
 const TICK_MS = 3000;
 

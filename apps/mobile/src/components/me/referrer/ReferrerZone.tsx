@@ -8,7 +8,7 @@ import {Sheet} from '../../shared/Sheet';
 import {showToast} from '../../shared/toast';
 import {UnderlineTabs} from '../../shared/UnderlineTabs';
 import {Checkout} from '../Checkout';
-import {formatCode} from '../wording';
+import {formatCode} from '../../../utils/format-code';
 import {ShareCodeButton} from './ShareCodeButton';
 import {BatchList, CodeList, ShareList, UsageList} from './ZoneLists';
 

@@ -8,7 +8,7 @@ import {formatDateTime, joinDetails} from '../../../utils/format';
 import {EmptyState} from '../../shared/EmptyState';
 import {ListRow} from '../../shared/ListRow';
 import {PagedList} from '../../shared/PagedList';
-import {formatCode} from '../wording';
+import {formatCode} from '../../../utils/format-code';
 import {ShareCodeButton} from './ShareCodeButton';
 
 const byPosition = (_item: unknown, index: number) => `${index}`;
