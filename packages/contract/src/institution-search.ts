@@ -47,8 +47,8 @@ export const institutionRowSchema = institutionSummarySchema.extend({
 export type InstitutionRow = z.infer<typeof institutionRowSchema>;
 
 export const searchRowSchema = institutionRowSchema.extend({
-    /** The latest ordinary line in the caller's province and track. */
-    line: cutOffSchema.nullable(),
+    /** The latest ordinary line in the caller's province and track; `derived` as in a score trend. */
+    line: cutOffSchema.extend({derived: z.boolean()}).nullable(),
 });
 export type SearchRow = z.infer<typeof searchRowSchema>;
 
@@ -64,6 +64,7 @@ export const filterOptionsSchema = z.object({
     firstClassDisciplines: z.array(z.string()),
     doubleHighTiers: z.array(z.string()),
     doubleHighGroups: z.array(z.string()),
-    hasAlumni: z.boolean(),
+    /** How many institutions have any alumni listed. */
+    withAlumni: z.number().int(),
 });
 export type FilterOptions = z.infer<typeof filterOptionsSchema>;

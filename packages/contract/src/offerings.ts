@@ -23,9 +23,14 @@ export const offerSchema = z.object({
 });
 export type Offer = z.infer<typeof offerSchema>;
 
+export const OFFER_BASIS_NAMES = {program: '按专业招生', category: '按大类招生'} as const;
+export type OfferBasis = keyof typeof OFFER_BASIS_NAMES;
+
 export const offeringSearchSchema = z.object({
     ...institutionFiltersSchema.shape,
     ...pagingSchema.shape,
+    /** `program` has every program by name; `category` has at least one only by its category. */
+    basis: z.enum(['program', 'category']).optional(),
     /** Program or graduate discipline codes. An institution must have all of them. */
     codes: manyOf(idSchema).refine(
         codes => codes.length <= MAX_PROGRAMS_AT_ONCE,
@@ -37,9 +42,9 @@ export type OfferingSearch = z.infer<typeof offeringSearchSchema>;
 export const offeringRowSchema = institutionRowSchema.extend({offers: z.array(offerSchema)});
 export type OfferingRow = z.infer<typeof offeringRowSchema>;
 
-/** Institutions with every program by name come first; `confirmed` counts them. */
+/** Without a `basis`, institutions with every program by name come first. */
 export const offeringListSchema = listOf(offeringRowSchema).extend({
-    confirmed: z.number().int(),
+    counts: z.object({program: z.number().int(), category: z.number().int()}),
     sample: z.boolean(),
 });
 export type OfferingList = z.infer<typeof offeringListSchema>;

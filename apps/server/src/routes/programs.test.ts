@@ -12,7 +12,7 @@ const id = await writeFigures(server, {
         甲大学: {province: '11', badges: '["985"]'},
         乙大学: {province: '32'},
         丙学院: {province: '32'},
-        丁职业学院: {level: 'junior'},
+        丁职业学院: {province: '41', level: 'junior'},
         戊职业技术大学: {},
     },
     lines: [{institution: '甲大学', minRank: 1000}],
@@ -103,6 +103,7 @@ describe('the program library', () => {
 describe('GET /programs/institutions', () => {
     it.each([
         ['codes=990102', ['乙大学', '甲大学']],
+        ['codes=990102&basis=category', ['甲大学']],
         ['codes=990201', ['戊职业技术大学']],
         ['codes=990301', ['丙学院', '丁职业学院']],
         ['codes=990101&codes=990103', ['丙学院', '甲大学']],
@@ -114,10 +115,10 @@ describe('GET /programs/institutions', () => {
         );
     });
 
-    it('labels admission by category, and does not count it as confirmed', async () => {
+    it('labels admission by category, and counts it apart', async () => {
         expect(await get('/programs/institutions?codes=990102')).toMatchObject({
             total: 2,
-            confirmed: 1,
+            counts: {program: 1, category: 1},
             sample: false,
             items: [
                 {offers: [{viaCategory: null, lastYear: 2025}]},

@@ -27,6 +27,7 @@ export const FavoritesScreen = ({navigation}: ScreenProps<'Favorites'>) => {
                 <View style={styles.actions}>
                     <Chip
                         label="对比"
+                        icon={favorite.compared ? 'check' : 'plus'}
                         accessibilityLabel={`对比${favorite.name}`}
                         selected={favorite.compared}
                         onPress={() => setMember('comparison', favorite.id, !favorite.compared)}

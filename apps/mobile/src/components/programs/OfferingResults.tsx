@@ -1,5 +1,10 @@
 import type {InstitutionFilters} from '@college-advisor/contract/institution-traits';
-import type {OfferingList, OfferingRow} from '@college-advisor/contract/offerings';
+import {
+    OFFER_BASIS_NAMES,
+    type OfferBasis,
+    type OfferingList,
+    type OfferingRow,
+} from '@college-advisor/contract/offerings';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useOfferingsInfiniteQuery} from '../../api/programs';
@@ -9,17 +14,21 @@ import {formatNumber} from '../../utils/format';
 import {filterWords} from '../shared/catalogue/filter-words';
 import {FilterChip} from '../shared/catalogue/FilterChip';
 import {offerText} from '../shared/catalogue/offer-text';
+import {OfferingSource} from '../shared/catalogue/OfferingSource';
 import {ResultCount} from '../shared/catalogue/ResultCount';
+import {ChipChoice} from '../shared/ChipGroup';
 import {EmptyState} from '../shared/EmptyState';
 import {InstitutionRow} from '../shared/InstitutionRow';
+import {optionsOf} from '../shared/options';
 import {PagedList} from '../shared/PagedList';
 import {SearchBox} from '../shared/SearchBox';
 import {Text} from '../shared/Text';
-import {OfferingSource} from '../shared/catalogue/OfferingSource';
 
-const countText = ({total, confirmed}: OfferingList): string =>
-    `${formatNumber(confirmed)} 所开设` +
-    (total > confirmed ? `，另有 ${formatNumber(total - confirmed)} 所按大类招生，排在后面` : '');
+const basisOptions = (counts: OfferingList['counts']) =>
+    optionsOf(OFFER_BASIS_NAMES).map(({value, label}) => ({
+        value,
+        label: `${label} ${formatNumber(counts[value])}`,
+    }));
 
 const Row = ({row}: {row: OfferingRow}) => {
     const navigation = useAppNavigation();
@@ -48,12 +57,15 @@ const Row = ({row}: {row: OfferingRow}) => {
 export const OfferingResults = ({codes}: {codes: string[]}) => {
     const [filters, setFilters] = useState<InstitutionFilters>({});
     const [keyword, setKeyword] = useState('');
-    const query = useOfferingsInfiniteQuery({...filters, keyword, codes});
+    const [basis, setBasis] = useState<OfferBasis>();
+    const query = useOfferingsInfiniteQuery({...filters, keyword, codes, basis});
     const found = query.currentData?.pages[0];
+    const counts = query.data?.pages[0]?.counts;
     const words = filterWords(filters);
     const clear = () => {
         setFilters({});
         setKeyword('');
+        setBasis(undefined);
     };
     const header = (
         <>
@@ -66,16 +78,31 @@ export const OfferingResults = ({codes}: {codes: string[]}) => {
                 />
                 <FilterChip value={filters} onChange={setFilters} />
             </View>
+            {counts && (counts.category > 0 || basis) && (
+                <ChipChoice
+                    scroll
+                    hideLabel
+                    label="招生方式"
+                    surface="page"
+                    options={[{value: 'any' as const, label: '全部'}, ...basisOptions(counts)]}
+                    value={basis ?? 'any'}
+                    onChange={chosen => setBasis(chosen === 'any' ? undefined : chosen)}
+                />
+            )}
             {found && found.total > 0 && (
                 <>
                     <OfferingSource sample={found.sample} />
-                    <ResultCount count={countText(found)} words={words} onClear={clear} />
+                    <ResultCount
+                        count={`共 ${formatNumber(found.total)} 所`}
+                        words={words}
+                        onClear={clear}
+                    />
                 </>
             )}
         </>
     );
     const empty =
-        keyword || words.length > 0 ? (
+        keyword || basis || words.length > 0 ? (
             <EmptyState title="没有符合条件的院校" action={{label: '清除筛选', onPress: clear}} />
         ) : (
             <EmptyState

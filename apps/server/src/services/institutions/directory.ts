@@ -23,6 +23,8 @@ export interface OtherName {
 
 /** An institution with everything that a search can ask about it. */
 export interface DirectoryEntry extends CatalogueInstitution {
+    /** Known only as a name in a table of figures, where it may be a misprint. */
+    unverified: boolean;
     foldedName: string;
     otherNames: OtherName[];
     /** Folded place, type, level and badges, for the refinement. */
@@ -64,12 +66,14 @@ export const loadDirectory = cachedWithCatalogue(async context => {
     const firstClass = groupBy(await listFirstClassNames(context.db), row => row.institutionId);
     const doubleHigh = groupBy(await listDoubleHighGroups(context.db), row => row.institutionId);
     const entries = [...institutions.values()].map((institution): DirectoryEntry => {
-        const {id, name, alumni, doubleHighTier} = institution.row;
+        const {id, name, alumni, doubleHighTier, moeCode, parentId, province, city} =
+            institution.row;
         const otherNames = otherNamesOf(institution);
         const groups = doubleHigh.get(id) ?? [];
         return {
             ...institution,
             searchText: [foldForSearch(name), ...otherNames.map(({folded}) => folded)].join('\n'),
+            unverified: !moeCode && !(parentId ? city : province),
             foldedName: foldForSearch(name),
             otherNames,
             traitText: traitTextOf(institution),
@@ -83,6 +87,8 @@ export const loadDirectory = cachedWithCatalogue(async context => {
     const compare = byProminence(
         ({id, level}) => orders[BATCHES.indexOf(level ?? 'bachelor')]?.ranks.get(id)?.rank,
     );
-    entries.sort((a, b) => compare(a.summary, b.summary));
+    entries.sort(
+        (a, b) => Number(a.unverified) - Number(b.unverified) || compare(a.summary, b.summary),
+    );
     return new Map(entries.map(entry => [entry.row.id, entry]));
 });

@@ -43,6 +43,6 @@ export const loadFilterOptions = cachedWithCatalogue(async (context): Promise<Fi
             entries.flatMap(entry => entry.doubleHighGroups),
             String,
         ),
-        hasAlumni: entries.some(entry => entry.alumni.length > 0),
+        withAlumni: entries.filter(entry => entry.alumni.length > 0).length,
     };
 });

@@ -1,17 +1,21 @@
-import type {CutOff} from '@college-advisor/contract/chance';
+import type {SearchRow} from '@college-advisor/contract/institution-search';
 import type {InstitutionSummary} from '@college-advisor/contract/institution-traits';
 import type {Profile} from '@college-advisor/contract/profile';
 import type {Context} from '../context';
 import {institutionTrend} from '../figures/score-trend';
 import {loadMarket, type OpenMarket} from '../prediction/markets';
 
-const linesByMarket = new WeakMap<OpenMarket, Map<string, CutOff | null>>();
+type Line = SearchRow['line'];
 
-const latestLine = (open: OpenMarket, id: string): CutOff | null => {
-    const known = linesByMarket.get(open) ?? new Map<string, CutOff | null>();
+const linesByMarket = new WeakMap<OpenMarket, Map<string, Line>>();
+
+const latestLine = (open: OpenMarket, id: string): Line => {
+    const known = linesByMarket.get(open) ?? new Map<string, Line>();
     linesByMarket.set(open, known);
     if (!known.has(id)) {
-        known.set(id, institutionTrend(open, id).years.at(-1) ?? null);
+        const {years, derived} = institutionTrend(open, id);
+        const latest = years.at(-1);
+        known.set(id, latest ? {...latest, derived} : null);
     }
     return known.get(id) ?? null;
 };

@@ -19,8 +19,18 @@ export const findInstitutions = (
 };
 
 /** Names the former, short or English name that a keyword matched, if the name itself did not. */
-export const nameReasons = ({foldedName, otherNames}: DirectoryEntry, keyword = ''): string[] => {
+const otherNameReason = ({foldedName, otherNames}: DirectoryEntry, keyword = '') => {
     const matches = keywordMatcher(keyword);
-    const other = matches(foldedName) ? undefined : otherNames.find(({folded}) => matches(folded));
-    return other ? [other.reason] : [];
+    return matches(foldedName) ? undefined : otherNames.find(({folded}) => matches(folded))?.reason;
 };
+
+const standingOf = ({unverified, summary}: DirectoryEntry) => {
+    if (unverified) {
+        return '校名尚未与院校名单核对';
+    }
+    return summary.parentId ? '单独招生的校区' : undefined;
+};
+
+/** What a row has to say about its name. */
+export const nameReasons = (entry: DirectoryEntry, keyword?: string): string[] =>
+    [otherNameReason(entry, keyword), standingOf(entry)].filter(reason => reason !== undefined);

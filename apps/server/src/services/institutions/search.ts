@@ -47,10 +47,12 @@ export const searchInstitutions = async (
         const score = lines.lineOf(summary)?.minScore ?? null;
         return score !== null && score >= minScore && score <= maxScore;
     };
-    const found = findInstitutions((await loadDirectory(context)).values(), query).filter(
-        extraMatcher(query),
-    );
-    const {items, total} = pageOf(byScore ? found.filter(inRange) : found, query);
+    // Real tables hold over a thousand misprinted names, which plain browsing leaves out.
+    const asked = Boolean(query.keyword) || byScore;
+    const found = findInstitutions((await loadDirectory(context)).values(), query)
+        .filter(entry => (asked || !entry.unverified) && (!byScore || inRange(entry)))
+        .filter(extraMatcher(query));
+    const {items, total} = pageOf(found, query);
     return {
         items: items.map(entry => ({
             ...entry.summary,

@@ -82,8 +82,9 @@ export const searchOfferings = async (
     const found = groupBy(findInstitutions(candidates, query), ({row}) =>
         wanted.every(offers => !offers.get(row.id)?.viaCategory),
     );
-    const confirmed = found.get(true) ?? [];
-    const {items, total} = pageOf([...confirmed, ...(found.get(false) ?? [])], query);
+    const [program = [], category = []] = [found.get(true), found.get(false)];
+    const listed = query.basis ? {program, category}[query.basis] : [...program, ...category];
+    const {items, total} = pageOf(listed, query);
     const {sample} = await figureSource(context, null);
     return {
         items: items.map(entry => ({
@@ -92,7 +93,7 @@ export const searchOfferings = async (
             offers: wanted.flatMap(offers => offers.get(entry.row.id) ?? []),
         })),
         total,
-        confirmed: confirmed.length,
+        counts: {program: program.length, category: category.length},
         sample:
             sample && items.some(({row}) => wanted.some(offers => offers.get(row.id)?.lastYear)),
     };

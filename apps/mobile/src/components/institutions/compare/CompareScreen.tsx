@@ -6,7 +6,7 @@ import {useAppNavigation, useOpenTab} from '../../../app/hooks';
 import type {ScreenProps} from '../../../config/routes/root';
 import {colors, radii} from '../../../config/theme';
 import {EmptyState} from '../../shared/EmptyState';
-import {IconButton} from '../../shared/IconButton';
+
 import {PageState} from '../../shared/catalogue/PageState';
 import {Screen} from '../../shared/Screen';
 import {Text} from '../../shared/Text';
@@ -31,12 +31,14 @@ const Heads = ({columns}: {columns: InstitutionSummary[]}) => {
                             {name}
                         </Text>
                     </Touchable>
-                    <IconButton
-                        icon="close"
-                        label={`将${name}移出对比`}
-                        color={colors.outline}
+                    <Touchable
+                        aria-label={`移除${name}`}
                         onPress={() => setMember('comparison', id, false)}
-                    />
+                        style={styles.remove}>
+                        <Text variant="caption" color="accent" align="center">
+                            移除
+                        </Text>
+                    </Touchable>
                 </View>
             ))}
         </View>
@@ -85,5 +87,6 @@ export const CompareScreen = ({navigation}: ScreenProps<'Compare'>) => {
 const styles = StyleSheet.create({
     heads: {paddingBottom: 0, borderRadius: radii.menu, backgroundColor: colors.card},
     head: {alignSelf: 'stretch', alignItems: 'center'},
+    remove: {justifyContent: 'center'},
     name: {flexGrow: 1, justifyContent: 'center', maxWidth: '100%'},
 });

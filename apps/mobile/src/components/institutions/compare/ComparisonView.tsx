@@ -11,7 +11,7 @@ import {SampleNotice} from '../../shared/Notice';
 import {optionsOf} from '../../shared/options';
 import {Text} from '../../shared/Text';
 import {UnderlineTabs} from '../../shared/UnderlineTabs';
-import {cohortName} from '../cohort-name';
+import {cohortName} from '../line-text';
 import {gradesTable, overviewTable, programsTable, type TableRow} from './comparison-table';
 
 const TOPIC_NAMES = {overview: '概况', grades: '学科评估', programs: '开设专业'};

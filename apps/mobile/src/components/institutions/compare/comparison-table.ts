@@ -11,6 +11,7 @@ import {DASH, formatNumber} from '../../../utils/format';
 import {groupBy} from '../../../utils/group-by';
 import type {Section} from '../../shared/catalogue/SectionedList';
 import {latestRankings, PARTIAL_RANKINGS, rankText} from '../../shared/ratings/ranking-text';
+import {lineCaption} from '../line-text';
 import {METRICS} from '../metrics';
 
 type Column = Comparison['items'][number];
@@ -61,14 +62,15 @@ export const overviewTable = (columns: Column[], cohort: string): Table => [
     },
     {
         title: `${cohort}分数线`,
+        note: '各校最近一年的记录。年份不同时，分数不能直接比较。',
         items: rowsOf(columns, [
-            ['最低分', ({line}) => line?.minScore?.toString().concat(`\n${line.year} 年`)],
+            ['最低分', ({line}) => line && `${formatNumber(line.minScore)}\n${lineCaption(line)}`],
             [
                 '最低位次',
                 ({line}) =>
                     line &&
                     line.minRank !== null &&
-                    `${formatNumber(line.minRank)}\n${line.year} 年`,
+                    `${formatNumber(line.minRank)}\n${lineCaption(line)}`,
             ],
         ]),
     },

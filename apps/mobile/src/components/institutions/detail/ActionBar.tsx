@@ -22,7 +22,11 @@ const Toggle = ({icon, label, on, onPress}: Action & {icon: IconName; on: boolea
     </Touchable>
 );
 
-export const ActionBar = ({institution: {id, name, level}}: TabProps) => {
+/** `canAdd` is off where the analysis has an add button of its own. */
+export const ActionBar = ({
+    institution: {id, name, level},
+    canAdd,
+}: TabProps & {canAdd: boolean}) => {
     const {favorites, setMember} = useMemberships();
     const favorite = favorites.find(row => row.id === id);
     const compared = favorite?.compared ?? false;
@@ -40,18 +44,29 @@ export const ActionBar = ({institution: {id, name, level}}: TabProps) => {
                 on={compared}
                 onPress={() => setMember('comparison', id, !compared)}
             />
-            <View style={styles.main}>
-                <AddToListButton
-                    variant="wide"
-                    choice={{batch: level ?? 'bachelor', institutionId: id, institutionName: name}}
-                />
-            </View>
+            {canAdd && (
+                <View style={styles.main}>
+                    <AddToListButton
+                        variant="wide"
+                        choice={{
+                            batch: level ?? 'bachelor',
+                            institutionId: id,
+                            institutionName: name,
+                        }}
+                    />
+                </View>
+            )}
         </View>
     );
 };
 
 const styles = StyleSheet.create({
-    bar: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+    bar: {
+        flexDirection: 'row',
+        justifyContent: 'space-evenly',
+        alignItems: 'center',
+        gap: spacing.md,
+    },
     toggle: {alignItems: 'center', justifyContent: 'center', minWidth: 52},
     main: {flex: 1},
 });

@@ -22,11 +22,11 @@ import {PhotosTab} from './PhotosTab';
 import {ProgramsTab} from './ProgramsTab';
 import {ScoresTab} from './ScoresTab';
 import {StrengthTab} from './StrengthTab';
-import type {TabProps} from './TabPage';
+import type {PageProps, TabProps} from './TabPage';
 
 const ChanceTab = ({institution}: TabProps) => <AnalysisView institutionId={institution.id} />;
 
-const TABS: {value: InstitutionTab; label: string; Page: ComponentType<TabProps>}[] = [
+const TABS: {value: InstitutionTab; label: string; Page: ComponentType<PageProps>}[] = [
     {value: 'overview', label: '概况', Page: OverviewTab},
     {value: 'strength', label: '实力', Page: StrengthTab},
     {value: 'programs', label: '专业', Page: ProgramsTab},
@@ -62,7 +62,7 @@ export const InstitutionScreen = ({route: {params}, navigation}: ScreenProps<'In
             scroll={false}
             action={compared.length > 0 ? compare : undefined}
             summary={loaded && <Summary institution={loaded} />}
-            footer={loaded && <ActionBar institution={loaded} />}>
+            footer={loaded && <ActionBar institution={loaded} canAdd={params.tab !== 'chance'} />}>
             <PageState query={query}>
                 {institution => (
                     <View style={styles.body}>
@@ -78,7 +78,7 @@ export const InstitutionScreen = ({route: {params}, navigation}: ScreenProps<'In
                             onIndexChange={page => showTab(TABS[page]?.value)}
                             renderPage={page => {
                                 const {Page} = TABS[page]!;
-                                return <Page institution={institution} />;
+                                return <Page institution={institution} showTab={showTab} />;
                             }}
                         />
                     </View>

@@ -4,7 +4,8 @@ import {DASH} from '../../../utils/format';
 import {Card} from '../../shared/Card';
 import {Facts, Passages} from '../../shared/catalogue/Facts';
 import {ListRow} from '../../shared/ListRow';
-import {TabPage, type TabProps} from './TabPage';
+import {Highlights} from './Highlights';
+import {TabPage, type PageProps, type TabProps} from './TabPage';
 
 const Campuses = ({institution: {parent, campuses}}: TabProps) => {
     const navigation = useAppNavigation();
@@ -24,10 +25,11 @@ const Campuses = ({institution: {parent, campuses}}: TabProps) => {
     ) : null;
 };
 
-export const OverviewTab = ({institution}: TabProps) => {
+export const OverviewTab = ({institution, showTab}: PageProps) => {
     const {type, level, ownership, foundedYear, motto, regionTags} = institution;
     return (
         <TabPage>
+            <Highlights institution={institution} showTab={showTab} />
             <Card title="基本信息">
                 <Facts
                     facts={{
@@ -40,9 +42,6 @@ export const OverviewTab = ({institution}: TabProps) => {
                         校训: motto,
                         原名: institution.formerNames.join('、'),
                         英文名称: institution.nameEn,
-                        学校标识:
-                            institution.moeCode &&
-                            `${institution.moeCode}（不是填志愿用的院校代码）`,
                     }}
                 />
             </Card>

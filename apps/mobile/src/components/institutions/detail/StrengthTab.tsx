@@ -12,9 +12,9 @@ import {METRICS} from '../metrics';
 import {TabPage, type TabProps} from './TabPage';
 
 const BADGE_MEANINGS: Record<Badge, string> = {
-    '985': '国家早年重点建设的 39 所大学之一',
-    '211': '国家早年重点建设的一百余所大学之一',
-    doubleFirstClass: '入选现行的“一流大学和一流学科”建设计划',
+    '985': '国家早年的重点建设计划，共 39 所',
+    '211': '国家早年的重点建设计划，共百余所',
+    doubleFirstClass: '国家现行的重点建设计划',
     strongFoundation: '试点选拔基础学科学生，需在高考前另行报名',
     ministryRun: '由教育部直接管理',
     centralMinistry: '由教育部以外的中央部门管理',

@@ -1,10 +1,15 @@
 import type {InstitutionDetail} from '@college-advisor/contract/institution-detail';
 import type {PropsWithChildren} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
+import type {InstitutionTab} from '../../../config/routes/institutions';
 import {spacing} from '../../../config/theme';
 
 export interface TabProps {
     institution: InstitutionDetail;
+}
+
+export interface PageProps extends TabProps {
+    showTab: (tab: InstitutionTab) => void;
 }
 
 /** A scrolling column of cards. */

@@ -8,7 +8,7 @@ import {DASH, formatNumber} from '../../../utils/format';
 import {Card} from '../../shared/Card';
 import {LineChart} from '../../shared/LineChart';
 import {Text} from '../../shared/Text';
-import {cohortName} from '../cohort-name';
+import {cohortName} from '../line-text';
 
 type Year = ScoreTrend['years'][number];
 
@@ -53,9 +53,10 @@ const YearTable = ({years}: {years: Year[]}) => (
 export const TrendCard = ({trend: {years, batch, derived}}: {trend: ScoreTrend}) => {
     const profile = useProfile();
     const title = `${cohortName(profile)} · ${BATCH_NAMES[batch]}`;
-    const {firstNewExamYear} = PROVINCES[profile.province];
+    const {firstNewExamYear, batchesMergedYear} = PROVINCES[profile.province];
     const predecessor = {physics: '理科', history: '文科'}[profile.track as string];
     const continued = predecessor && years.some(({year}) => year < firstNewExamYear);
+    const merged = batch === 'bachelor' && years.some(({year}) => year < (batchesMergedYear ?? 0));
     if (years.length === 0) {
         return (
             <Card title={title}>
@@ -79,6 +80,7 @@ export const TrendCard = ({trend: {years, batch, derived}}: {trend: ScoreTrend})
             <Text variant="caption" color="secondary">
                 省控线是填报这个批次的门槛，线差是最低分比它高多少。跨年比较请看位次。
                 {continued ? `${firstNewExamYear} 年以前是${predecessor}的数据。` : ''}
+                {merged ? `${batchesMergedYear} 年本科批次合并，此前的省控线是一本或二本线。` : ''}
                 {derived ? '部分年份没有收录院校投档线，是由各专业录取分推算的。' : ''}
             </Text>
         </Card>

@@ -9,7 +9,19 @@ export interface RecordGroup {
     lines: {figures: string; terms: string}[];
 }
 
-const lineOf = (record: AdmissionRecord) => ({
+const ORDINARY_BACHELOR_BATCH = /^本科[一二]?批$/u;
+const ORDINARY_TYPE = /^(普通类?|普通录取\/普通类?|非定向)?$/u;
+
+const termsOf = ({groupCode, electives, planCount, tuition}: AdmissionRecord): string =>
+    joinDetails(
+        groupCode && `专业组 ${groupCode}`,
+        electives && `选科 ${electives}`,
+        planCount !== undefined && `计划 ${planCount} 人`,
+        tuition !== undefined && `学费 ${formatNumber(tuition)} 元/年`,
+    );
+
+/** A program's earlier terms no longer apply, but a group's line is known only by its terms. */
+const lineOf = (record: AdmissionRecord, latestYear: number | undefined) => ({
     figures: joinDetails(
         `${record.year} 年`,
         `最低 ${formatNumber(record.minScore)} 分`,
@@ -17,24 +29,24 @@ const lineOf = (record: AdmissionRecord) => ({
     ),
     terms: joinDetails(
         record.avgScore !== undefined && `平均 ${record.avgScore} 分`,
-        record.groupCode && `专业组 ${record.groupCode}`,
-        record.electives && `选科 ${record.electives}`,
-        record.planCount !== undefined && `计划 ${record.planCount} 人`,
-        record.tuition !== undefined && `学费 ${formatNumber(record.tuition)} 元/年`,
+        (record.year === latestYear || !record.programName) && termsOf(record),
         record.notes,
     ),
 });
 
-/** Special admission types and other batches keep histories of their own. */
-const titleOf = ({programName, batchName, admissionType}: AdmissionRecord): string =>
+/** 一批 and 二批 continue into the merged batch; special types keep histories of their own. */
+const titleOf = ({programName, batchName, admissionType = ''}: AdmissionRecord): string =>
     joinDetails(
         programName,
-        (!programName || batchName !== '本科批') && batchName,
-        !/^普通类?$/u.test(admissionType ?? '') && admissionType,
+        !(programName && ORDINARY_BACHELOR_BATCH.test(batchName)) && batchName,
+        !ORDINARY_TYPE.test(admissionType) && admissionType,
     );
 
 const grouped = (records: AdmissionRecord[]): RecordGroup[] =>
-    [...groupBy(records, titleOf)].map(([title, rows]) => ({title, lines: rows.map(lineOf)}));
+    [...groupBy(records, titleOf)].map(([title, rows]) => ({
+        title,
+        lines: rows.map(row => lineOf(row, rows[0]?.year)),
+    }));
 
 /** Keeps the records' order: the latest year's programs first, the hardest at the top. */
 export const recordSections = (

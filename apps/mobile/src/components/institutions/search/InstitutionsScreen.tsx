@@ -11,7 +11,7 @@ import {SampleNotice} from '../../shared/Notice';
 import {PagedList} from '../../shared/PagedList';
 import {Screen} from '../../shared/Screen';
 import {SearchBox} from '../../shared/SearchBox';
-import {cohortName} from '../cohort-name';
+import {cohortName} from '../line-text';
 import {extraWords} from './extra-words';
 import {FilterBar} from './FilterBar';
 import {SearchResultRow} from './SearchResultRow';

@@ -114,13 +114,14 @@ export const AlumnusSheet = ({value, onApply, onClose}: ExtraSheetProps) => {
             visible
             title="按知名校友找"
             onClose={onClose}
-            footer={query.data?.hasAlumni && <Button label="确定" onPress={apply} />}>
+            footer={Boolean(query.data?.withAlumni) && <Button label="确定" onPress={apply} />}>
             <QueryState query={query}>
-                {({hasAlumni}) =>
-                    hasAlumni ? (
+                {({withAlumni}) =>
+                    withAlumni > 0 ? (
                         <TextField
                             label="校友姓名"
-                            hint="留空表示不限"
+                            placeholder="不限"
+                            hint={`目前只收录了 ${withAlumni} 所院校的部分校友，查不到不代表没有。`}
                             maxLength={50}
                             value={name}
                             onChangeText={setName}

@@ -8,7 +8,7 @@ import {Sheet} from '../../shared/Sheet';
 import {Text} from '../../shared/Text';
 import {NumberField} from '../../shared/TextField';
 import {useForm} from '../../shared/use-form';
-import {cohortName} from '../cohort-name';
+import {cohortName} from '../line-text';
 import type {ExtraSheetProps} from './OptionSheets';
 
 const schema = extraFiltersSchema.check(orderedScoreRange);

@@ -1,7 +1,8 @@
 import {FlashList} from '@shopify/flash-list';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {colors, radii, spacing} from '../../../config/theme';
+import {spacing} from '../../../config/theme';
+import {CardSlice} from '../CardSlice';
 import {Text} from '../Text';
 import {usePullToRefresh} from '../use-pull-to-refresh';
 
@@ -32,16 +33,18 @@ const rowsOf = <Item,>(section: Section<Item>): Row<Item>[] => [
 ];
 
 const Heading = ({title, note}: Pick<Section<unknown>, 'title' | 'note'>) => (
-    <View style={[styles.row, styles.heading]}>
-        <Text role="heading" aria-level={2} variant="section">
-            {title}
-        </Text>
-        {note ? (
-            <Text variant="caption" color="secondary">
-                {note}
+    <CardSlice first>
+        <View style={styles.heading}>
+            <Text role="heading" aria-level={2} bold color="accent">
+                {title}
             </Text>
-        ) : null}
-    </View>
+            {note ? (
+                <Text variant="caption" color="secondary">
+                    {note}
+                </Text>
+            ) : null}
+        </View>
+    </CardSlice>
 );
 
 /** Titled cards of rows, virtualised as one list. */
@@ -68,9 +71,7 @@ export const SectionedList = <Item,>({
                 'section' in row ? (
                     <Heading {...row.section} />
                 ) : (
-                    <View style={[styles.row, row.last && styles.last]}>
-                        {renderItem(row.item, row.last)}
-                    </View>
+                    <CardSlice last={row.last}>{renderItem(row.item, row.last)}</CardSlice>
                 )
             }
             keyboardShouldPersistTaps="handled"
@@ -83,19 +84,7 @@ export const SectionedList = <Item,>({
 };
 
 const styles = StyleSheet.create({
-    content: {paddingBottom: spacing.lg},
-    header: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md},
-    row: {marginHorizontal: spacing.lg, backgroundColor: colors.card},
-    heading: {
-        marginTop: spacing.md,
-        paddingHorizontal: spacing.lg,
-        paddingTop: spacing.md,
-        borderTopLeftRadius: radii.card,
-        borderTopRightRadius: radii.card,
-    },
-    last: {
-        borderBottomLeftRadius: radii.card,
-        borderBottomRightRadius: radii.card,
-        overflow: 'hidden',
-    },
+    content: {paddingTop: spacing.md},
+    header: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+    heading: {paddingHorizontal: spacing.lg, paddingTop: spacing.md},
 });
