@@ -9,6 +9,8 @@ const SHIPPED_UNCOMPILED = [
     '@reduxjs/toolkit',
     'immer',
     'react-redux',
+    'markdown-it-cjk-friendly',
+    'get-east-asian-width',
 ];
 
 module.exports = {

@@ -54,7 +54,7 @@ export const ScoreFields = ({form}: {form: ProfileForm}) => {
                 />
                 <NumberField
                     label={estimating ? '预估位次' : '全省位次'}
-                    hint="同科类的全省名次"
+                    hint="填了位次，就以位次为准"
                     style={styles.half}
                     {...form.field('rank')}
                 />

@@ -1,5 +1,5 @@
 import {useIsFocused, useNavigation, useRoute} from '@react-navigation/native';
-import type {PropsWithChildren} from 'react';
+import {useState, type PropsWithChildren} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import type {IconName} from '../../assets/icons';
@@ -47,6 +47,8 @@ export const Header = ({
     const focused = useIsFocused();
     const canGoBack = !useIsTab() && navigation.canGoBack();
     const {top} = useSafeAreaInsets();
+    // Both sides are as wide as the action, which keeps the title in the middle.
+    const [sideWidth, setSideWidth] = useState(TOUCH_TARGET);
     const coral = variant === 'coral';
     const ink = coral ? 'card' : 'heading';
 
@@ -54,7 +56,7 @@ export const Header = ({
         <View style={[styles[variant], coral && rounded && styles.rounded, {paddingTop: top}]}>
             {focused && <StatusBar barStyle={coral ? 'light-content' : 'dark-content'} />}
             <View style={styles.bar}>
-                <View style={styles.start}>
+                <View style={[styles.start, {minWidth: TOUCH_TARGET, width: sideWidth}]}>
                     {canGoBack && (
                         <IconButton
                             icon="back"
@@ -73,7 +75,9 @@ export const Header = ({
                     style={styles.title}>
                     {title}
                 </Text>
-                <View style={styles.end}>
+                <View
+                    style={styles.end}
+                    onLayout={({nativeEvent}) => setSideWidth(nativeEvent.layout.width)}>
                     {action && <HeaderAction {...action} ink={colors[ink]} />}
                 </View>
             </View>
@@ -81,8 +85,6 @@ export const Header = ({
         </View>
     );
 };
-
-const side = {flexGrow: 1, flexShrink: 0, flexBasis: 'auto', minWidth: 64} as const;
 
 const styles = StyleSheet.create({
     coral: {backgroundColor: colors.band},
@@ -98,9 +100,9 @@ const styles = StyleSheet.create({
         minHeight: TOUCH_TARGET + spacing.md,
         paddingHorizontal: spacing.sm,
     },
-    start: {...side, alignItems: 'flex-start'},
-    end: {...side, alignItems: 'flex-end'},
-    title: {flexShrink: 1, textAlign: 'center', fontSize: 19, lineHeight: 25, fontWeight: '700'},
+    start: {alignItems: 'flex-start'},
+    end: {minWidth: TOUCH_TARGET, alignItems: 'flex-end'},
+    title: {flex: 1, textAlign: 'center', fontSize: 19, lineHeight: 25, fontWeight: '700'},
     extra: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg, gap: spacing.sm},
     pillTarget: {justifyContent: 'center', marginRight: spacing.sm},
     pill: {

@@ -3,9 +3,10 @@ import {FlashList} from '@shopify/flash-list';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {toApiError} from '../../api/errors';
-import {colors, radii, spacing} from '../../config/theme';
+import {colors, spacing} from '../../config/theme';
 import {formatNumber} from '../../utils/format';
 import {Button} from './Button';
+import {CardSlice} from './CardSlice';
 import {ErrorState} from './ErrorState';
 import {OfflineCopyNotice} from './Notice';
 import type {QueryResult} from './QueryState';
@@ -65,14 +66,9 @@ export const PagedList = <Item,>({query, renderItem, keyOf, header, empty}: Prop
             data={items}
             keyExtractor={keyOf}
             renderItem={({item, index}) => (
-                <View
-                    style={[
-                        styles.row,
-                        index === 0 && styles.first,
-                        index === items.length - 1 && styles.last,
-                    ]}>
+                <CardSlice first={index === 0} last={index === items.length - 1}>
                     {renderItem(item, index)}
-                </View>
+                </CardSlice>
             )}
             keyboardShouldPersistTaps="handled"
             maintainVisibleContentPosition={{disabled: true}}
@@ -97,12 +93,5 @@ export const PagedList = <Item,>({query, renderItem, keyOf, header, empty}: Prop
 const styles = StyleSheet.create({
     header: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
     inset: {marginHorizontal: spacing.lg},
-    row: {marginHorizontal: spacing.lg, backgroundColor: colors.card},
-    first: {borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card, overflow: 'hidden'},
-    last: {
-        borderBottomLeftRadius: radii.card,
-        borderBottomRightRadius: radii.card,
-        overflow: 'hidden',
-    },
-    end: {padding: spacing.lg},
+    end: {paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
 });
