@@ -28,9 +28,6 @@ const ranks = (db: Database) =>
 export const listRanksOfRanking = (db: Database, ranking: string) =>
     ranks(db).where('ranking', '=', ranking).execute();
 
-export const listRanksOfEdition = (db: Database, ranking: string, year: number) =>
-    ranks(db).where('ranking', '=', ranking).where('year', '=', year).execute();
-
 export const listRanksOfInstitution = (db: Database, institutionId: string) =>
     ranks(db).where('institutionId', '=', institutionId).execute();
 

@@ -27,8 +27,16 @@ const detailsOf = ({rank, overallRank, band, previousRank, change, listedAs}: Ra
     listedAs && `榜单用名 ${listedAs}`,
 ];
 
-const notesOf = ({comparedWith, notes}: RankingEdition) =>
-    [comparedWith && `升降是与 ${comparedWith} 年相比。`, ...notes].filter(Boolean).join('');
+const notesOf = ({source, comparedWith, notes}: RankingEdition, withChances: boolean) =>
+    [
+        withChances &&
+            source.kind === 'institutions' &&
+            '院校线是进这所学校的门槛，热门专业要高得多。',
+        comparedWith && `升降是与 ${comparedWith} 年相比。`,
+        ...notes,
+    ]
+        .filter(Boolean)
+        .join('');
 
 export const RankingsScreen = ({route, navigation}: ScreenProps<'Rankings'>) => {
     const [filters, setFilters] = useState<InstitutionFilters>({});
@@ -58,7 +66,7 @@ export const RankingsScreen = ({route, navigation}: ScreenProps<'Rankings'>) => 
             )}
             {edition?.partial && <Notice message={PARTIAL_RANKINGS} />}
             <TableControls filters={filters} onChange={setFilters} reach={reach} />
-            {edition && <Footnote>{notesOf(edition)}</Footnote>}
+            {edition && <Footnote>{notesOf(edition, reach.basis !== null)}</Footnote>}
         </>
     );
 

@@ -1,9 +1,9 @@
 import type {RankingEdition, RankingRow} from '@college-advisor/contract/rankings';
 import type {TableRow} from '@college-advisor/contract/reach';
+import {groupBy} from '@college-advisor/core/collections';
 import {changeFinder, regroupedKinds} from '@college-advisor/core/ratings/edition-change';
 import {parseRank, sortByRank} from '@college-advisor/core/ratings/published-rank';
-import type {Database} from '../../repositories/database';
-import {listRanksOfEdition, listRanksOfSubject} from '../../repositories/ratings';
+import {listRanksOfRanking, listRanksOfSubject} from '../../repositories/ratings';
 import {loadCatalogue} from '../catalogue';
 import type {Context} from '../context';
 import {cachedUntilImport} from '../data-cache';
@@ -14,21 +14,27 @@ import type {Listed} from './table';
 
 type Row = Awaited<ReturnType<typeof listRanksOfSubject>>[number] & {overallRank: number | null};
 
+/** Rankings of whole institutions are small enough to hold, by year; those by subject are not. */
+const loadEditions = cachedUntilImport(
+    (_ranking: string) => ['catalogue'],
+    async ({db}, ranking) => groupBy(await listRanksOfRanking(db, ranking), row => row.year),
+);
+
 /** A list's rows in this edition and in the one a year before. */
 const readRows = async (
-    db: Database,
+    context: Context,
     {ranking: {source}, entry: {year, list}}: ChosenList,
 ): Promise<{now: Row[]; before: Row[]; regrouped: Set<string>}> => {
     if (source.kind === 'subjects') {
         const read = async (edition: number) =>
-            (await listRanksOfSubject(db, source.name, edition, list)).map(row => ({
+            (await listRanksOfSubject(context.db, source.name, edition, list)).map(row => ({
                 ...row,
                 overallRank: null,
             }));
         return {now: await read(year), before: await read(year - 1), regrouped: new Set()};
     }
-    const now = await listRanksOfEdition(db, source.name, year);
-    const before = await listRanksOfEdition(db, source.name, year - 1);
+    const editions = await loadEditions(context, source.name);
+    const [now = [], before = []] = [editions.get(year), editions.get(year - 1)];
     const ofList = (rows: typeof now) =>
         rows.filter(row => row.scope === list).map(row => ({...row, tier: null}));
     return {now: ofList(now), before: ofList(before), regrouped: regroupedKinds(list, before, now)};
@@ -62,7 +68,7 @@ interface RankedList {
 
 const buildList = async (context: Context, chosen: ChosenList): Promise<RankedList> => {
     const {institutions} = await loadCatalogue(context);
-    const {now, before, regrouped} = await readRows(context.db, chosen);
+    const {now, before, regrouped} = await readRows(context, chosen);
     const changeOf = changeFinder(before, now, regrouped);
     // The database gives ties in any order, and pages must not overlap.
     now.sort((a, b) => (a.institutionId < b.institutionId ? -1 : 1));

@@ -1,4 +1,4 @@
-import {countGrades, roundName} from '@college-advisor/contract/grades';
+import {countGrades, roundName, type DisciplineGrade} from '@college-advisor/contract/grades';
 import type {InstitutionRatings} from '@college-advisor/contract/ratings';
 import {useState} from 'react';
 import {useAppNavigation} from '../../../app/hooks';
@@ -11,6 +11,12 @@ import {GradeChart} from './GradeChart';
 import {GradeGroups} from './GradeGroups';
 
 const FOLDED = 8;
+
+/** The leading grades, each shown whole. A short list is not worth folding. */
+const leading = (grades: DisciplineGrade[]): DisciplineGrade[] => {
+    const first = new Set(grades.slice(0, FOLDED).map(({grade}) => grade));
+    return grades.length > 2 * FOLDED ? grades.filter(({grade}) => first.has(grade)) : grades;
+};
 
 export const GradesSection = ({ratings}: {ratings: InstitutionRatings}) => {
     const {disciplineEvaluations: grades, partialGrades} = ratings;
@@ -29,7 +35,7 @@ export const GradesSection = ({ratings}: {ratings: InstitutionRatings}) => {
     }
     const rounds = [...new Set(grades.map(({round}) => roundName(round)))].join('、');
     const remarks = [...new Set(grades.flatMap(grade => evaluatedAsText(grade) ?? []))];
-    const items = (unfolded ? grades : grades.slice(0, FOLDED)).map(
+    const items = (unfolded ? grades : leading(grades)).map(
         ({grade, discipline, disciplineCode: code}) => ({
             grade,
             label: discipline,
@@ -39,10 +45,10 @@ export const GradesSection = ({ratings}: {ratings: InstitutionRatings}) => {
 
     return (
         <Card title="学科评估">
-            <Text>{`教育部${rounds}，${partialGrades ? '已收录' : '上榜'} ${grades.length} 个学科`}</Text>
+            <Text>{`教育部${rounds}`}</Text>
             <GradeChart distribution={countGrades(grades)} unit="个" />
             <GradeGroups items={items} />
-            {grades.length > FOLDED && (
+            {leading(grades).length < grades.length && (
                 <Button
                     compact
                     variant="secondary"
@@ -52,7 +58,9 @@ export const GradesSection = ({ratings}: {ratings: InstitutionRatings}) => {
             )}
             <Footnote>
                 {remarks.length > 0 && `含${remarks.join('、')}的结果。`}
-                {partialGrades ? PARTIAL_GRADES : '没有列出的学科是未参评或未上榜。'}
+                {partialGrades
+                    ? PARTIAL_GRADES
+                    : `共 ${grades.length} 个学科上榜，其余未参评或未上榜。`}
             </Footnote>
         </Card>
     );
