@@ -7,7 +7,7 @@ import {provinceSchema} from './provinces';
 const cohortSchema = z.object({province: provinceSchema, track: trackSchema});
 const sample = z.boolean();
 
-/** Without a `year`, the years of the track that this one continues are included. */
+/** Here and below, a track includes the one that it continues: physics finds science's years. */
 export const batchLinesQuerySchema = cohortSchema.extend({year: yearSchema.optional()});
 export type BatchLinesQuery = z.infer<typeof batchLinesQuerySchema>;
 

@@ -47,3 +47,14 @@ export const hasMoreLinesThan = async (db: Database, province: ProvinceCode, cou
         .executeTakeFirst();
     return next !== undefined;
 };
+
+/** The institutions that have any line in a province. */
+export const listAdmittingIds = async (db: Database, province: ProvinceCode) => {
+    const rows = await db
+        .selectFrom('admissionLines')
+        .select('institutionId')
+        .distinct()
+        .where('province', '=', province)
+        .execute();
+    return rows.map(row => row.institutionId);
+};

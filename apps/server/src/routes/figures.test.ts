@@ -33,13 +33,13 @@ describe('with real figures', () => {
         });
         ({甲大学: id} = await writeFigures(server, {
             track: 'science',
-            batchLines: {2024: {本科一批: 511}},
+            batchLines: {2024: {本科二批: 396}},
             lines: [{institution: '甲大学', minScore: 590, minRank: 11_000, years: [2024]}],
         }));
         expect((await free.get(`/batch-lines?${HENAN}`)).body.items).toEqual([
             {year: 2025, track: 'physics', batchName: '本科批', score: 427, rank: 27_400},
             {year: 2025, track: 'physics', batchName: '专科批', score: 185, rank: null},
-            {year: 2024, track: 'science', batchName: '本科一批', score: 511, rank: null},
+            {year: 2024, track: 'science', batchName: '本科二批', score: 396, rank: null},
         ]);
     });
 
@@ -64,7 +64,7 @@ describe('with real figures', () => {
     it("charts an institution's line against the batch line, free of charge", async () => {
         const {body} = await free.get(`/score-trend?${HENAN}&institutionId=${id}`);
         expect(body.years).toEqual([
-            {year: 2024, minScore: 590, minRank: 11_000, batchLine: 511, margin: 79},
+            {year: 2024, minScore: 590, minRank: 11_000, batchLine: 396, margin: 194},
             {year: 2025, minScore: 600, minRank: 10_100, batchLine: 427, margin: 173},
         ]);
     });

@@ -19,6 +19,11 @@ const ids = await writeFigures(server, {
         {institution: '顶尖大学', minRank: 94},
         {institution: '名牌大学', minRank: 347},
         {institution: '稳定大学', minRank: 15_000},
+        ...[500, 510, 520, 530, 3000].map(minRank => ({
+            institution: '名牌大学',
+            programName: `专业${minRank}`,
+            minRank,
+        })),
         {institution: '海滨大学', minRank: 1500},
         {institution: '海滨大学', admissionType: '马来西亚分校', minRank: 6000},
         {institution: '药科大学', programName: '药学', electives: '物理+化学', minRank: 30_000},
@@ -97,6 +102,12 @@ describe('the working behind a figure', () => {
             {label: '护理类'},
         ]);
     });
+});
+
+it("flags a program that cuts far below its institution's others", async () => {
+    const {programs} = await analyse(await ranked(2300), ids.名牌大学);
+    const flagged = programs.filter(({flags}) => flags.includes('farBelow'));
+    expect(flagged.map(line => line.programName)).toEqual(['专业3000']);
 });
 
 describe('a student without chemistry', async () => {

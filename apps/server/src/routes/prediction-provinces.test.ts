@@ -55,7 +55,7 @@ describe('provincial rules', () => {
         const tibet = {province: '54', track: 'science'} as const;
         await writeFigures(server, {
             ...tibet,
-            batchLines: {2025: {'本科一批（A类考生）': 300, '本科一批（B类考生）': 400}},
+            batchLines: {2025: {'本科二批（A类考生）': 300, '本科二批（B类考生）': 400}},
             lines: [
                 {institution: '乙大学', admissionType: 'B类', minScore: 450},
                 {institution: '甲大学', admissionType: 'B类', minScore: 520},

@@ -1,11 +1,15 @@
 import type {ResultView} from '@college-advisor/contract/prediction';
 import {StyleSheet, View} from 'react-native';
-import {spacing, tierColors} from '../../config/theme';
+import {colors, spacing, tierColors} from '../../config/theme';
 import {Text} from '../shared/Text';
 import {countText, GROUP_NAMES, GROUP_RANGES, hitRateText, type Group} from './groups';
 
+/** The grey tier's own fill would vanish into the page. */
+const PLAIN = {...tierColors.unlikely, fill: colors.card};
+
 export const GroupHeading = ({group, total, hitRate, view}: Group & {view: ResultView}) => {
-    const {marker, fill, text} = tierColors[group === 'unrated' ? 'unlikely' : group];
+    const {marker, fill, text} =
+        group === 'unrated' || group === 'unlikely' ? PLAIN : tierColors[group];
     const ink = {color: text};
     return (
         <View style={[styles.heading, {backgroundColor: fill}]}>

@@ -5,14 +5,14 @@ import type {Cohorts} from '../../repositories/figures';
 import type {Context} from '../context';
 import {figureSource} from '../figure-source';
 
-/** One year means one track's table; all years reach back into the track that it continues. */
+/** A track's figures reach back into the track that it continues. */
 export const cohortsFor = (query: {
     province: ProvinceCode;
     track: Track;
     year?: number;
 }): Cohorts => ({
     province: query.province,
-    tracks: query.year === undefined ? TRACK_LINEAGE[query.track] : [query.track],
+    tracks: TRACK_LINEAGE[query.track],
     year: query.year,
 });
 

@@ -8,6 +8,7 @@ import {PROVINCES} from '@college-advisor/contract/provinces';
 import {groupBy} from '@college-advisor/core/collections';
 import {readBatchLine} from '@college-advisor/core/names/batch';
 import {rankAt, scoreTable} from '@college-advisor/core/prediction/score-table';
+import {rowsByYear} from '@college-advisor/core/prediction/seasons';
 import {listBatchLines, listScoreRanks} from '../../repositories/figures';
 import type {Context} from '../context';
 import {cohortsFor, readPreferringReal} from './published';
@@ -17,7 +18,8 @@ export const showScoreRanks = async (
     query: ScoreRankQuery,
 ): Promise<ScoreRanks> => {
     const {rows, sample} = await readPreferringReal(context, cohortsFor(query), listScoreRanks);
-    const items = rows.map(({score, cumulativeRank}) => ({score, cumulativeRank}));
+    const table = rowsByYear(rows).get(query.year)?.rows ?? [];
+    const items = table.map(({score, cumulativeRank}) => ({score, cumulativeRank}));
     return {items, total: items.length, sample};
 };
 

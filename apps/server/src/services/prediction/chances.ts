@@ -7,6 +7,7 @@ import {
     type History,
     type HistoryYear,
 } from '@college-advisor/core/prediction/histories';
+import {cutsFarBelow} from '@college-advisor/core/results/far-below';
 import {groupAt, type Position} from '@college-advisor/core/results/groups';
 import {eligibilityOf, usualElectives} from './electives';
 import {lineKeyOf, tableOf, type LineRef} from './line-keys';
@@ -26,13 +27,14 @@ export const cutOffOf = ({year, score, rank, margin}: HistoryYear) => ({
     margin,
 });
 
-const flagsOf = (history: History, needsExactRank: boolean): LineFlag[] => {
+const flagsOf = (history: History, others: Record<'farBelow' | 'needsExactRank', boolean>) => {
     const raised: Record<LineFlag, boolean> = {
         derived: history.derived,
         absentLatestYear: history.absentFromLatest,
         swings: history.volatile,
         onBatchLine: history.onTheLine,
-        needsExactRank,
+        farBelow: others.farBelow,
+        needsExactRank: others.needsExactRank,
     };
     return (Object.keys(raised) as LineFlag[]).filter(flag => raised[flag]);
 };
@@ -62,7 +64,10 @@ const chanceFrom = (applicant: Applicant, line: LineRef, history: History): Chan
         probability: tier && rank !== null ? probabilityAt(table, line.row, rank, mode) : null,
         tier,
         insufficientData: history.insufficientData,
-        flags: flagsOf(history, inTopBand && !tier && history.averageRank !== null),
+        flags: flagsOf(history, {
+            farBelow: line.kind === 'programs' && cutsFarBelow(table, line.row),
+            needsExactRank: inTopBand && !tier && history.averageRank !== null,
+        }),
         latest: cutOffOf(history.years[0]!),
     };
 };

@@ -44,4 +44,10 @@ describe('a large market', {timeout: 60_000}, () => {
         expect(await safeties()).toBe(605);
         expect(buildApart).toHaveBeenCalledTimes(2);
     });
+
+    it("is kept when another province's import adds an institution", async () => {
+        await writeFigures(server, {lines: [{institution: '丙大学', minRank: 9}]});
+        expect(await safeties()).toBe(605);
+        expect(buildApart).toHaveBeenCalledTimes(2);
+    });
 });

@@ -3,20 +3,15 @@ import {BATCHES, type Batch, type Track} from '@college-advisor/contract/enums';
 import {PROVINCES, TRACK_LINEAGE, type ProvinceCode} from '@college-advisor/contract/provinces';
 import {readBatchLine} from '@college-advisor/core/names/batch';
 import type {Market} from '@college-advisor/core/prediction/market';
-import {hasMoreLinesThan} from '../../repositories/admission-records';
 import {listBatchLines} from '../../repositories/figures';
 import {loadCatalogue, type Catalogue} from '../catalogue';
 import {examYear, type Context} from '../context';
 import {cachedUntilImport, dataVersion} from '../data-cache';
-import {figureSource, type FigureSource} from '../figure-source';
+import {figureSource} from '../figure-source';
 import {loadGrades, type Grades} from '../ratings/grades';
-import {buildApart} from './build-apart';
-import {computeMarket, type MarketRequest} from './compute-market';
+import {builtMarket} from './built-markets';
 import {loadOrdering, type Ordering} from './ordering';
 import {loadProgramFinder, type ProgramFinder} from './program-finder';
-
-/** So few lines build sooner than a process starts. */
-const INLINE_LINES = 2_000;
 
 /** One province, track and batch, with all that turns its rows into replies. */
 export interface OpenMarket {
@@ -34,32 +29,16 @@ export interface OpenMarket {
     controlLines: ControlLine[];
 }
 
-const build = async (context: Context, {db, sample}: FigureSource, request: MarketRequest) => {
-    const reachable = !sample && context.settings.database.kind !== 'memory';
-    return reachable && (await hasMoreLinesThan(db, request.province, INLINE_LINES))
-        ? buildApart(context, request)
-        : computeMarket(db, request);
-};
-
 const cachedMarket = cachedUntilImport(
     (province: ProvinceCode, _track: Track, _year: number, _figures: 'sample' | 'real') => [
         province,
         'catalogue',
     ],
-    async (context, province, track, year) => {
+    async (context, province, track) => {
         const version = await dataVersion(context, [province, 'catalogue']);
         const source = await figureSource(context, province);
         const catalogue = await loadCatalogue(context);
-        const market = await build(context, source, {
-            province,
-            track,
-            examYear: year,
-            programs: [...catalogue.programs.values()].map(({name, level}) => ({name, level})),
-            institutions: [...catalogue.institutions].map(([id, {row}]) => ({
-                id,
-                level: row.level,
-            })),
-        });
+        const market = await builtMarket(context, {province, track}, source, catalogue);
         const published = await listBatchLines(source.db, {province, tracks: TRACK_LINEAGE[track]});
         const open = async (batch: Batch): Promise<OpenMarket> => ({
             market,
@@ -81,7 +60,7 @@ const cachedMarket = cachedUntilImport(
     },
 );
 
-/** Built on first use and after each import that touches the province or the catalogue. */
+/** Opened on first use, and again after each import that touches the province or the catalogue. */
 export const loadMarket = async (
     context: Context,
     {province, track}: {province: ProvinceCode; track: Track},

@@ -32,7 +32,11 @@ const whatIf = ({open: {market}, standing, batch}: Forecast, results: Results): 
     return WHAT_IF_POINTS.flatMap(points => {
         const score = base + points;
         const placed = placeStudent(market, {scoreMode: 'estimate', estScore: score}, batch);
-        if (placed.kind !== 'ranked' || score > PROVINCES[province].fullMark) {
+        if (
+            placed.kind !== 'ranked' ||
+            placed.rank === standing.rank ||
+            score > PROVINCES[province].fullMark
+        ) {
             return [];
         }
         const {rank, source} = placed;

@@ -16,6 +16,7 @@ const tagsOf = (chance: Chance) => {
         [(programName ?? groupCode) && label, 'amber'],
         [eligibility === 'ineligible' && '选科不符', 'danger'],
         [eligibility === 'likelyMismatch' && '选科可能不符', 'danger'],
+        [flags.includes('farBelow') && '分数偏低，需核对', 'amber'],
         [insufficientData && '数据不足', 'amber'],
         [flags.includes('swings') && '大小年', 'amber'],
         [flags.includes('absentLatestYear') && `记录止于 ${latest.year} 年`, 'grey'],

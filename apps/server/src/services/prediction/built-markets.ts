@@ -1,0 +1,56 @@
+import {createHash} from 'node:crypto';
+import type {Track} from '@college-advisor/contract/enums';
+import type {ProvinceCode} from '@college-advisor/contract/provinces';
+import type {Market} from '@college-advisor/core/prediction/market';
+import {hasMoreLinesThan, listAdmittingIds} from '../../repositories/admission-records';
+import type {Catalogue} from '../catalogue';
+import {examYear, perContext, type Context} from '../context';
+import {dataVersion} from '../data-cache';
+import type {FigureSource} from '../figure-source';
+import {buildApart} from './build-apart';
+import {computeMarket, type MarketRequest} from './compute-market';
+
+/** So few lines build sooner than a process starts. */
+const INLINE_LINES = 2_000;
+
+const builtIn = perContext(() => new Map<string, {inputs: string; market: Promise<Market>}>());
+
+const build = async (context: Context, {db, sample}: FigureSource, request: MarketRequest) => {
+    const reachable = !sample && context.settings.database.kind !== 'memory';
+    return reachable && (await hasMoreLinesThan(db, request.province, INLINE_LINES))
+        ? buildApart(context, request)
+        : computeMarket(db, request);
+};
+
+/**
+ * Builds a market again only if something that it is made from has changed. Most imports add an
+ * institution or two to the catalogue, which must not make every other province wait.
+ */
+export const builtMarket = async (
+    context: Context,
+    {province, track}: {province: ProvinceCode; track: Track},
+    source: FigureSource,
+    {programs, institutions}: Catalogue,
+): Promise<Market> => {
+    const version = await dataVersion(context, [province]);
+    const ids = (await listAdmittingIds(source.db, province)).sort();
+    const request: MarketRequest = {
+        province,
+        track,
+        examYear: examYear(context),
+        programs: [...programs.values()].map(({name, level}) => ({name, level})),
+        institutions: ids.map(id => ({id, level: institutions.get(id)?.row.level ?? null})),
+    };
+    const described = JSON.stringify([version, source.sample, request]);
+    const inputs = createHash('sha256').update(described).digest('hex');
+    const built = builtIn(context);
+    const key = `${province} ${track}`;
+    const known = built.get(key);
+    if (known?.inputs === inputs) {
+        return known.market;
+    }
+    const entry = {inputs, market: build(context, source, request)};
+    built.set(key, entry);
+    entry.market.catch(() => built.get(key) === entry && built.delete(key));
+    return entry.market;
+};

@@ -1,0 +1,30 @@
+import {rowsOf, textAt} from '../prediction/histories';
+import type {Histories} from '../prediction/market';
+
+const LEAST_LINES = 5;
+const RATIO = 2.5;
+/** At the very top, a few hundred places are a large ratio and an ordinary difference. */
+const LEAST_GAP = 2_000;
+
+const limitAt = (programs: Histories, institutionId: string): number => {
+    const ranks = rowsOf(programs, institutionId)
+        .flatMap(row => programs.averageRank[row] || [])
+        .sort((a, b) => a - b);
+    // The median would not do: half an institution's lines can be special ones.
+    const quartile = ranks[Math.floor(ranks.length / 4)]!;
+    return ranks.length < LEAST_LINES ? Infinity : Math.max(quartile * RATIO, quartile + LEAST_GAP);
+};
+
+const limitsOf = new WeakMap<Histories, Map<string, number>>();
+
+/**
+ * Whether a plain program line admits far below its institution's hardest quarter of programs.
+ * Published tables leave many joint-venture and branch-campus lines unmarked, and they look so.
+ */
+export const cutsFarBelow = (programs: Histories, row: number): boolean => {
+    const limits = limitsOf.get(programs) ?? new Map<string, number>();
+    const id = textAt(programs, 'institutionId', row);
+    const limit = limits.get(id) ?? limitAt(programs, id);
+    limitsOf.set(programs, limits.set(id, limit));
+    return textAt(programs, 'label', row) === null && programs.averageRank[row]! > limit;
+};
