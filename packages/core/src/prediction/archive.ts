@@ -2,7 +2,7 @@ import {BATCHES, type Batch, type Track} from '@college-advisor/contract/enums';
 import {PROVINCES} from '@college-advisor/contract/provinces';
 import {groupBy} from '../collections';
 import {batchOf, readBatch} from '../names/batch';
-import {readProgramName} from '../names/program';
+import {levelReader} from '../names/line-level';
 import {KINDS, type Cut, type Kind} from './cut';
 import {deriveLines} from './derive-lines';
 import type {Figures, PublishedLine} from './figures';
@@ -25,19 +25,6 @@ export interface Archive extends Record<Kind, YearCuts[]> {
     /** Whether 一批 and 二批 are still filed apart in the exam year. */
     staged: boolean;
 }
-
-/** A line is junior when its institution is, or when only the junior catalogue has its program. */
-const levelReader = ({programs, institutions}: Figures) => {
-    const colleges = new Set(institutions.filter(row => row.level === 'junior').map(row => row.id));
-    const levels = groupBy(programs, program => readProgramName(program.name).base);
-    const juniorOnly = new Set(
-        [...levels.keys()].filter(name => levels.get(name)!.every(row => row.level === 'junior')),
-    );
-    return ({institutionId, programName}: PublishedLine): Batch =>
-        colleges.has(institutionId) || juniorOnly.has(readProgramName(programName ?? '').base)
-            ? 'junior'
-            : 'bachelor';
-};
 
 const addYear = (archive: Archive, year: number, track: Track, lines: PublishedLine[]): void => {
     const {batch, staged} = archive;

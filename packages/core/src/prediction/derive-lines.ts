@@ -12,10 +12,6 @@ const ordered = (cuts: readonly Cut[]): Cut[] => {
     return (ranked.length > 0 ? ranked : [...cuts]).sort(byStrictness);
 };
 
-/** Tables repeat keys. The stricter line is the one that cannot mislead. */
-const withoutRepeats = (cuts: readonly Cut[], keyOf: (cut: Cut) => unknown): Cut[] =>
-    [...groupBy(cuts, keyOf).values()].map(strictest);
-
 const meanRank = (cuts: readonly Cut[]): number | null => {
     const ranks = cuts.flatMap(cut => cut.rank ?? []);
     return ranks.length > 0 ? Math.round(mean(ranks)) : null;
@@ -63,16 +59,22 @@ const groupsOf = (published: readonly Cut[], programs: readonly Cut[]): Cut[] =>
     });
 };
 
+const chooseLine = (own: readonly Cut[], groups: readonly Cut[], programs: readonly Cut[]): Cut => {
+    // An institution in both 一批 and 二批 usually sends only a lesser campus to the second.
+    if (own.length > 0) {
+        return strictest(own);
+    }
+    return groups.length > 0
+        ? {...ordered(groups).at(-1)!, planCount: null, tuition: null, notes: null}
+        : {...fromProgram(easiestOrdinary(programs)), electives: null};
+};
+
 /** The line of one admission type: published, else that of a published group, else derived. */
 const institutionLine = (cuts: readonly Cut[]): Cut => {
     const programs = cuts.filter(cut => cut.name !== null);
     const groups = cuts.filter(cut => cut.name === null && cut.groupCode !== null);
     const own = cuts.filter(cut => cut.name === null && cut.groupCode === null);
-    const line =
-        ordered(withoutRepeats(own, cut => cut.stage)).at(-1) ??
-        (groups.length > 0
-            ? {...ordered(groups).at(-1)!, planCount: null, tuition: null, notes: null}
-            : {...fromProgram(easiestOrdinary(programs)), electives: null});
+    const line = chooseLine(own, groups, programs);
     const key = labelled('', line.label);
     return {
         ...line,
@@ -97,7 +99,8 @@ export const deriveLines = (published: readonly Cut[], staged: boolean): Record<
     const lines = staged ? withStage(published) : published;
     const programLines = lines.filter(cut => cut.name !== null);
     const otherLines = lines.filter(cut => cut.name === null);
-    const programs = withoutRepeats(programLines, cut => cut.key);
+    // Tables repeat keys. The stricter line is the one that cannot mislead.
+    const programs = [...groupBy(programLines, cut => cut.key).values()].map(strictest);
     const groups = groupsOf(otherLines, programLines);
     const sources = [
         ...otherLines.filter(cut => cut.groupCode === null),

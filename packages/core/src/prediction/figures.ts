@@ -1,5 +1,6 @@
 import type {Track} from '@college-advisor/contract/enums';
 import type {ProvinceCode} from '@college-advisor/contract/provinces';
+import type {Levels} from '../names/line-level';
 
 interface Dated {
     year: number;
@@ -22,12 +23,9 @@ export interface PublishedLine extends Dated {
 }
 
 /** Everything published for one province and one track lineage, over all years. */
-export interface Figures {
+export interface Figures extends Levels {
     province: ProvinceCode;
     lines: readonly PublishedLine[];
     scoreRanks: readonly (Dated & {score: number; cumulativeRank: number})[];
     batchLines: readonly (Dated & {batchName: string; score: number})[];
-    /** The catalogue's levels sort out batches that mix bachelor and junior places. */
-    programs: readonly {name: string; level: string}[];
-    institutions: readonly {id: string; level: string | null}[];
 }

@@ -2,9 +2,10 @@ import {SCORE_MODES, TIERS} from '@college-advisor/contract/enums';
 import {formatProbability} from '@college-advisor/contract/probability-text';
 import fc from 'fast-check';
 import {describe, expect, it} from 'vitest';
+import {groupAt} from '../results/groups';
 import {linesOf, marketOf, YEARS} from '../testing/made-up-figures';
 import {overallProbability, probability} from './formula';
-import {probabilityAt, tierIndexAt} from './histories';
+import {probabilityAt} from './histories';
 import {TIER_FLOORS, tierOf} from './tiers';
 
 const ranks = fc.oneof(fc.integer({min: 1, max: 60}), fc.integer({min: 1, max: 900_000}));
@@ -62,7 +63,7 @@ describe('tiers', () => {
                 at || 1,
                 at + 1,
             ])) {
-                expect(TIERS[tierIndexAt(institutions, 0, rank, mode)]).toBe(
+                expect(TIERS[groupAt(institutions, 0, {rank, mode, inTopBand: false})]).toBe(
                     tierOf(probabilityAt(institutions, 0, rank, mode)),
                 );
             }

@@ -2,7 +2,6 @@ import type {ScoreMode, Track} from '@college-advisor/contract/enums';
 import type {Cut} from './cut';
 import {probability, YEAR_WEIGHTS} from './formula';
 import {ORIGINS, type Histories, type TextField} from './market';
-import {BOUNDED_TIERS} from './tiers';
 
 export interface HistoryYear {
     year: number;
@@ -46,20 +45,6 @@ export const rowsOf = ({rows}: Histories, institutionId: string): number[] => {
 /** Null when the row has no rank history. */
 export const probabilityAt = (histories: Histories, row: number, rank: number, mode: ScoreMode) =>
     probability(histories.equivalentRank, rank, mode, row * YEAR_WEIGHTS.length);
-
-/** The formula's tier as an index into `TIERS`, without evaluating it; -1 with no rank history. */
-export const tierIndexAt = (histories: Histories, row: number, rank: number, mode: ScoreMode) => {
-    if (histories.averageRank[row] === 0) {
-        return -1;
-    }
-    const boundaries = histories.boundaries[mode];
-    const start = row * BOUNDED_TIERS.length;
-    let tier = 0;
-    while (tier < BOUNDED_TIERS.length && rank > boundaries[start + tier]!) {
-        tier++;
-    }
-    return tier;
-};
 
 /** Whether the row has cut inside the table's "top N" band, where only an exact rank can tell. */
 export const cutsInsideBand = (histories: Histories, row: number, bandRank: number): boolean =>

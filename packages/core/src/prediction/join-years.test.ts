@@ -90,6 +90,15 @@ describe("an institution's line", () => {
         expect(ranksByKey('institutions', ...programs, ...groups, published)['']).toEqual([12_000]);
     });
 
+    it('is the stricter where it admits in both stages', () => {
+        const lines = [
+            ...linesOf({batchName: '本科一批', minRank: 5_500}),
+            ...linesOf({batchName: '本科二批', minRank: 30_000}),
+        ];
+        const histories = historiesOf(marketOf({province: '65', lines}), 'institutions');
+        expect(histories.map(one => [one.stage, one.years[0].rank])).toEqual([['first', 5_500]]);
+    });
+
     it('is not loosened by an overseas campus, which has a labelled row of its own', () => {
         const lines = [
             ...linesOf({minRank: 1_500}),

@@ -5,8 +5,11 @@ import type {Step} from './market-drift';
 import {bachelorCount} from './seasons';
 
 // Chosen on the back-test of 2024; docs/method.md gives the reason for each.
-/** The share of a change in the count above the bachelor line that cut-offs follow. */
-const COUNT_SHARE = {top: 0.3, atLine: 0.7};
+/**
+ * The share of a change in the count above the bachelor line that cut-offs follow: at the
+ * very top, and from the line down in each batch.
+ */
+const COUNT_SHARE = {top: 0.3, bachelor: 0.7, junior: 0.9};
 /** A larger change is a changed definition of the line, not a changed market. */
 const COUNT_LIMIT = 0.2;
 /** The share of past drift that goes on for another year. */
@@ -24,45 +27,40 @@ const countChange = (before: number | null, after: number | null): number | null
  * its score table and batch lines so far.
  */
 export const outlook = (
-    {seasons, rankedOnTable}: Archive,
+    {batch, seasons, rankedOnTable}: Archive,
     steps: readonly Step[],
     from: YearCuts,
     toYear: number,
 ): ((logRank: number) => number) => {
-    if (from.year >= toYear) {
+    if (from.year >= toYear || !rankedOnTable) {
         return () => 0;
     }
-    const countIn = (year: number) => (rankedOnTable ? bachelorCount(seasons.get(year)) : null);
+    const countIn = (year: number) => bachelorCount(seasons.get(year));
     const reform = (seasons.get(toYear)?.table?.track ?? from.track) !== from.track;
-    const last = steps.findLast(step => step.to.year === from.year);
-    const earlier = last && !reform ? countIn(last.from.year) : null;
-    const carried = earlier && earlier * Math.exp(valueAt(last!.drift, Math.log(earlier)));
+    // A reform year is like no other: it neither sets a trend nor continues one.
+    const ordinary = reform ? [] : steps.filter(step => step.from.track === step.to.track);
+    const last = ordinary.findLast(step => step.to.year === from.year);
+    const earlier = last && countIn(last.from.year);
+    const carried = earlier ? earlier * Math.exp(valueAt(last.drift, Math.log(earlier))) : null;
     const count = countIn(from.year) ?? carried;
     const growth = countChange(count, countIn(toYear));
     const line = Math.log(count ?? countIn(toYear) ?? 0);
     const bottom = Number.isFinite(line) ? line : steps.at(-1)!.drift.at(-1)!.at;
-    // A reform's jump happens once, so it is not drift that could go on.
-    const trends = steps
-        .filter(step => step.from.track === step.to.track)
-        .map(({drift, from: {year}, to}) => ({
-            drift,
-            growth: growth === null ? 0 : (countChange(countIn(year), countIn(to.year)) ?? 0),
-        }));
+    const trends = ordinary.map(({drift, scatter, from: {year}, to}) => ({
+        drift,
+        scatter,
+        growth: growth === null ? 0 : (countChange(countIn(year), countIn(to.year)) ?? 0),
+    }));
 
     return logRank => {
         const depth = Math.exp(Math.min(0, logRank - bottom));
-        const share = COUNT_SHARE.top + (COUNT_SHARE.atLine - COUNT_SHARE.top) * depth;
+        const share = COUNT_SHARE.top + (COUNT_SHARE[batch] - COUNT_SHARE.top) * depth;
         let shift = share * (growth ?? 0);
         for (const trend of trends) {
             const unexplained = valueAt(trend.drift, logRank) - share * trend.growth;
-            shift += (PERSISTENCE * unexplained) / trends.length;
+            const lean = LEAN * (1 - depth) * valueAt(trend.scatter, logRank);
+            shift += (PERSISTENCE * unexplained + lean) / trends.length;
         }
-        if (reform) {
-            return shift - REFORM_TIGHTENING * 4 * depth * (1 - depth);
-        }
-        for (const {scatter} of steps) {
-            shift += (LEAN * (1 - depth) * valueAt(scatter, logRank)) / steps.length;
-        }
-        return shift;
+        return reform ? shift - REFORM_TIGHTENING * 4 * depth * (1 - depth) : shift;
     };
 };

@@ -6,7 +6,7 @@ import {MIN_MATCHED_LINES, movesBetween, type Joined, type Step} from './market-
 
 // Chosen on the back-test of 2024. A subject's trend tends to go on; an institution's jump tends
 // to swing back.
-const SUBJECT = {doubt: 5, share: 1.25};
+const SUBJECT = {doubt: 5, share: 1.5};
 const INSTITUTION = {doubt: 3, share: 0.75, limit: 0.1};
 const MIN_SCATTER = 0.01;
 
