@@ -8,7 +8,7 @@ export const roundQuerySchema = z.object({
     round: z.coerce.number<number>().int().min(1).max(99).optional(),
 });
 
-export const disciplineSchema = disciplineNameSchema.extend({
+const disciplineSchema = disciplineNameSchema.extend({
     /** Its 门类. */
     field: z.string(),
     explanation: z.string().nullable(),
@@ -33,12 +33,11 @@ export const disciplineParamsSchema = z.object({code: lineOfText(20).min(1)});
 export const disciplineQuerySchema = tableQuerySchema.extend(roundQuerySchema.shape);
 export type DisciplineQuery = z.infer<typeof disciplineQuerySchema>;
 
-export const gradeRowSchema = tableRowSchema.extend({
+const gradeRowSchema = tableRowSchema.extend({
     ...disciplineGradeSchema.pick({grade: true, evaluatedAs: true, joint: true}).shape,
     /** The discipline is one of the institution's double-first-class ones. */
     firstClass: z.boolean(),
 });
-export type GradeRow = z.infer<typeof gradeRowSchema>;
 
 export const disciplineTableSchema = listOf(gradeRowSchema).extend({
     discipline: disciplineSchema,

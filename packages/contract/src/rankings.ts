@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {lineOfText, listOf, yearSchema} from './inputs';
 import {tableQuerySchema, tableReachSchema, tableRowSchema} from './reach';
 
-export const rankingSourceSchema = z.object({
+const rankingSourceSchema = z.object({
     name: z.string(),
     shortName: z.string(),
     /** Whether its lists are scopes (主榜, 医药类) or subjects (数学, 会计学). */
@@ -23,7 +23,7 @@ export const rankingChoiceSchema = z.object({
 });
 export type RankingChoice = z.infer<typeof rankingChoiceSchema>;
 
-export const rankingListSchema = z.object({
+const rankingListSchema = z.object({
     name: z.string(),
     /** A subject's 门类. */
     field: z.string().nullable(),
@@ -35,7 +35,7 @@ export const rankingListsSchema = listOf(rankingListSchema);
 export const rankingQuerySchema = tableQuerySchema.extend(rankingChoiceSchema.shape);
 export type RankingQuery = z.infer<typeof rankingQuerySchema>;
 
-export const rankingRowSchema = tableRowSchema.extend({
+const rankingRowSchema = tableRowSchema.extend({
     /** As published: `12`, `=47`, `201-250`, `财1`. */
     rank: z.string(),
     /** The publisher's reference rank among all kinds, where `rank` counts only one kind. */
@@ -52,7 +52,7 @@ export const rankingRowSchema = tableRowSchema.extend({
 });
 export type RankingRow = z.infer<typeof rankingRowSchema>;
 
-export const rankingEditionSchema = z.object({
+const rankingEditionSchema = z.object({
     source: rankingSourceSchema,
     year: z.number().int(),
     /** The scope or subject. */

@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {disciplineGradeSchema, disciplineNameSchema} from './grades';
 
 /** An institution's place in one edition of one ranking. */
-export const institutionRankingSchema = z.object({
+const institutionRankingSchema = z.object({
     name: z.string(),
     shortName: z.string(),
     year: z.number().int(),
@@ -20,7 +20,7 @@ export const institutionRankingSchema = z.object({
 });
 export type InstitutionRanking = z.infer<typeof institutionRankingSchema>;
 
-export const firstClassDisciplineSchema = z.object({
+const firstClassDisciplineSchema = z.object({
     /** Null where the university names its own disciplines. */
     discipline: z.string().nullable(),
     /** Set where the discipline has a table of grades to open. */
@@ -28,7 +28,6 @@ export const firstClassDisciplineSchema = z.object({
     explanation: z.string().nullable(),
     department: z.string().nullable(),
 });
-export type FirstClassDiscipline = z.infer<typeof firstClassDisciplineSchema>;
 
 export const institutionRatingsSchema = z.object({
     /** Every edition; each ranking's newest comes first. */

@@ -5,7 +5,7 @@ import {pagingSchema} from './inputs';
 import {institutionFiltersSchema, institutionSummarySchema} from './institution-traits';
 
 /** `show` adds the student's chance to each row; `likely` also drops the rows out of reach. */
-export const reachModeSchema = z.enum(['show', 'likely']);
+const reachModeSchema = z.enum(['show', 'likely']);
 export type ReachMode = z.infer<typeof reachModeSchema>;
 
 /** What the ranking and discipline tables both take. */
@@ -16,15 +16,13 @@ export const tableQuerySchema = z.object({
 });
 export type TableQuery = z.infer<typeof tableQuerySchema>;
 
-export const rowReachSchema = z.object({
+const rowReachSchema = z.object({
     /**
      * Which line `chance` is for. `ceiling` is the institution's easiest line on a table of one
      * subject, for want of a line in that subject: the subject's own chance is that at best.
      */
     basis: z.enum(['institution', 'program', 'ceiling']),
     chance: chanceSchema,
-    /** The program line cuts so far below the institution's others that it may be a special one. */
-    suspect: z.boolean(),
 });
 export type RowReach = z.infer<typeof rowReachSchema>;
 

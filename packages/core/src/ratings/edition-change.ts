@@ -6,7 +6,7 @@ interface Entry {
     rank: string;
 }
 
-export interface ScopedEntry extends Entry {
+interface ScopedEntry extends Entry {
     scope: string;
 }
 

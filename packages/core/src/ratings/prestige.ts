@@ -1,7 +1,7 @@
 import {groupBy} from '../collections';
 import {parseRank, type Ranked} from './published-rank';
 
-export interface ListedRank extends Ranked {
+interface ListedRank extends Ranked {
     institutionId: string;
     year: number;
     scope: string;

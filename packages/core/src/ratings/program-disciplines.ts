@@ -2,7 +2,7 @@ import {readProgramName} from '../names/program';
 import {DISCIPLINES_OF_CATEGORY} from './category-disciplines';
 import {DISCIPLINES_OF_PROGRAM} from './program-exceptions';
 
-export interface CataloguedProgram {
+interface CataloguedProgram {
     code: string;
     name: string;
     level: string;

@@ -1,5 +1,5 @@
 /** What a published rank says. */
-export interface RankSpan {
+interface RankSpan {
     /** The kind of university that the rank counts, as in 财1; empty for the list as a whole. */
     prefix: string;
     from: number;

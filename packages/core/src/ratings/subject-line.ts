@@ -37,19 +37,6 @@ export const subjectLine = (programs: readonly Chance[], kinshipOf: KinshipOf): 
     return keyed.sort((a, b) => compareKeys(a.key, b.key))[0]?.line ?? null;
 };
 
-const LEAST_LINES = 5;
-const FAR_BELOW = 2.5;
-
-/**
- * Whether a line admits at over 2.5 times the rank of the institution's hardest quarter of
- * programs, as an unmarked special line does. The median would not do: half the lines can be such.
- */
-export const cutsFarBelow = ({latest}: Chance, programRanks: readonly number[]): boolean => {
-    const ranks = programRanks.filter(rank => rank > 0).sort((a, b) => a - b);
-    const quartile = ranks.length >= LEAST_LINES ? ranks[Math.floor(ranks.length / 4)] : undefined;
-    return quartile !== undefined && (latest.minRank ?? 0) > FAR_BELOW * quartile;
-};
-
 /** A row without a figure is unknown, which is not the same as out of reach. */
 export const isOutOfReach = (chance: Pick<Chance, 'tier' | 'eligibility'> | null): boolean =>
     chance?.tier === 'unlikely' || chance?.eligibility === 'ineligible';

@@ -16,7 +16,8 @@ export const RowChance = ({reach}: {reach: RowReach | null}) => {
     if (!reach) {
         return <Footnote>{`没有该校在${PROVINCES[province].name}本批次的录取数据`}</Footnote>;
     }
-    const {basis, chance, suspect} = reach;
+    const {basis, chance} = reach;
+    const suspect = chance.flags.includes('farBelow') && chance.tier !== 'unlikely';
     const barred = chance.eligibility === 'ineligible';
     const percent =
         chance.probability === null || barred ? null : formatProbability(chance.probability);
@@ -38,11 +39,6 @@ export const RowChance = ({reach}: {reach: RowReach | null}) => {
                 </Text>
             </View>
             <Footnote>{describeCutOff(chance.latest)}</Footnote>
-            {suspect && (
-                <Text variant="caption" color="amber">
-                    这条线比该校热门专业低很多，可能是中外合作或异地校区，请核对招生计划。
-                </Text>
-            )}
             <ChanceTags chance={{...chance, grade: undefined}} />
         </View>
     );

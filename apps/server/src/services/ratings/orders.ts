@@ -35,7 +35,7 @@ export const loadPrestigeOrder = cachedUntilImport<[Batch], Order<PrestigeRank> 
     },
 );
 
-export interface CityRank {
+interface CityRank {
     rank: number;
     tier: string | null;
 }

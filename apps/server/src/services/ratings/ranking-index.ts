@@ -11,7 +11,7 @@ import {cachedWithCatalogue} from '../data-cache';
 import {Refusal} from '../refusal';
 
 /** One scope or subject of one edition. */
-export interface ListEntry {
+interface ListEntry {
     year: number;
     list: string;
     code: string | null;
@@ -19,7 +19,7 @@ export interface ListEntry {
     builtIn: boolean;
 }
 
-export interface IndexedRanking {
+interface IndexedRanking {
     source: RankingSource;
     /** Newest edition first; within one, the main list first. */
     lists: ListEntry[];

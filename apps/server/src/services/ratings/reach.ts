@@ -1,8 +1,6 @@
 import {TIERS, type Batch} from '@college-advisor/contract/enums';
 import type {RowReach} from '@college-advisor/contract/reach';
-import {rowsOf} from '@college-advisor/core/prediction/histories';
 import {
-    cutsFarBelow,
     isOutOfReach,
     subjectLine,
     type KinshipOf,
@@ -33,11 +31,6 @@ const institutionVerdict = ({open, standing, profile: {electives}}: Forecast, id
     return {tier, eligibility: eligibilityOf(open, line, electives)};
 };
 
-const programRanks = ({open}: Forecast, id: string): number[] => {
-    const programs = tableOf(open, 'programs');
-    return rowsOf(programs, id).map(row => programs.averageRank[row] ?? 0);
-};
-
 /** "Within my reach" is the "can I get in" check for a whole table, and has the same gate. */
 export const openReach = async (
     context: Context,
@@ -62,12 +55,10 @@ export const openReach = async (
         at: (id: string): RowReach | null => {
             const program = programAt(id);
             if (program) {
-                const suspect =
-                    !isOutOfReach(program) && cutsFarBelow(program, programRanks(forecast, id));
-                return {basis: 'program', chance: program, suspect};
+                return {basis: 'program', chance: program};
             }
             const chance = forecast.institution(id);
-            return chance && {basis: kinshipOf ? 'ceiling' : 'institution', chance, suspect: false};
+            return chance && {basis: kinshipOf ? 'ceiling' : 'institution', chance};
         },
     };
 };
