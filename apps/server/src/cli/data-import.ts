@@ -12,20 +12,26 @@ import {withContext} from './with-context';
 
 /** A flag takes whatever a cell of the same meaning takes. */
 export const flagOf =
-    <Value>(parse: (text: string) => Value | null) =>
+    <Value>(parse: (text: string) => Value) =>
     (text: string): Value => {
         try {
-            const value = text.trim() ? parse(text.trim()) : null;
-            if (value === null) {
-                throw new BadCell('is not one that can be imported');
-            }
-            return value;
+            return parse(text.trim());
         } catch (error) {
             throw error instanceof BadCell
                 ? new InvalidArgumentError(`It ${error.message}.`)
                 : error;
         }
     };
+
+const asOrdinaryTrack = (text: string) => {
+    const track = asTrack(text);
+    if (track === 'other') {
+        throw new BadCell(
+            'is an art, sport or vocational stream, which the product does not cover',
+        );
+    }
+    return track;
+};
 
 const addColumn = (choice: string, chosen: Record<string, string> = {}) => {
     const [, field, column] = /^(\w+)=(.+)$/u.exec(choice) ?? [];
@@ -63,7 +69,7 @@ export const addImportCommand = (program: Command): void => {
         .option(
             '--track <track>',
             'physics, history, science, arts or comprehensive',
-            flagOf(asTrack),
+            flagOf(asOrdinaryTrack),
         )
         .option('--batch <name>', 'the batch as published, such as 本科批', flagOf(asBatchName))
         .option('--ranking <name>', "the ranking's name, such as QS or 软科中国大学排名")

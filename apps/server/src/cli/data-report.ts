@@ -12,18 +12,23 @@ const showCounts = (counts: Counts): string =>
         .map(([what, count]) => `${count.toLocaleString('en')} ${what}`)
         .join(', ') || 'no rows';
 
-const columnLines = ({sheet, rows, headers, blocks}: Layout): string[] => {
-    const read = [...new Set(blocks.flatMap(block => Object.values(block.columns)))];
-    const unread = headers.filter(
-        header => header.text && !read.some(({index}) => index === header.index),
+const readColumns = ({blocks}: Layout) =>
+    [...new Set(blocks.flatMap(block => Object.values(block.columns)))].sort(
+        (a, b) => a.index - b.index,
     );
+
+const columnLines = (layout: Layout): string[] => {
+    const {sheet, rows} = layout;
     return [
         `Header in row ${rows.at(-1)!.number}${sheet.name === null ? '' : ` of sheet ${sheet.name}`}:`,
-        ...read
-            .sort((a, b) => a.index - b.index)
-            .map(column => `  ${describeColumn(column)} → ${column.field}`),
-        ...(unread.length > 0 ? [`  Not read: ${unread.map(describeColumn).join(', ')}`] : []),
+        ...readColumns(layout).map(column => `  ${describeColumn(column)} → ${column.field}`),
     ];
+};
+
+const unreadLines = (layout: Layout): string[] => {
+    const read = readColumns(layout).map(({index}) => index);
+    const unread = layout.headers.filter(({text, index}) => text && !read.includes(index));
+    return unread.length > 0 ? [`Columns not read: ${unread.map(describeColumn).join(', ')}`] : [];
 };
 
 const unmatchedLines = ({unmatched}: FileReport, limit: number): string[] =>
@@ -52,6 +57,7 @@ export const describeReport = (report: FileReport, dryRun: boolean): string => {
     const {path, layouts, rowsRead, counts, preview, notes} = report;
     const details = [
         ...(dryRun ? layouts.flatMap(columnLines) : []),
+        ...layouts.flatMap(unreadLines),
         ...(dryRun ? ['First rows:', ...preview.map(row => `  ${showRow(row)}`)] : []),
         ...Object.entries(counts).map(([table, count]) => `${table}: ${showCounts(count)}`),
         ...notes,

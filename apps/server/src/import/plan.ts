@@ -87,7 +87,9 @@ export const planImport = async (
     const plan: Plan = {tables: [], offerings: {add: [], remove: []}, scopes: new Set()};
     for (const table of draft.tables.values()) {
         const {stage, retirements} = table;
-        await stage.seal();
+        if ((await countRows(db, stage.table, inStagedSlices(stage))) > 0) {
+            await stage.index();
+        }
         // Catalogue rows are merged from many files, so no one file's absence removes them.
         if (stage.table === file.table && !identityOf(stage.table).merged) {
             const versions = await earlierVersions(db, stage, file.fileName, file.replaces);

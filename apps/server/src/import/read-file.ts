@@ -99,6 +99,12 @@ export const readFile = async (
         throw new Problem('there are no rows under its header');
     }
     await reader.finish?.();
+    const campuses = [...directory.changed.values()].filter(({parentId}) => parentId);
+    if (campuses.length > 0) {
+        file.notes.say(
+            `Campuses with rows of their own: ${campuses.map(({name}) => name).join(', ')}.`,
+        );
+    }
     await draftInstitutionChanges(db, directory, draft);
     await draft.flush();
     return {rowsRead, unmatched: unmatchedNames(session)};

@@ -12,6 +12,8 @@ export interface InstitutionLabel {
 
 /** An institution's code, a footnote mark, or a bracket that was never closed. */
 const LEADING = /^[^\p{L}\d]*(?:\(?[A-Z]{0,2}\d[\dA-Z]*\)?[-_.:、]?(?=\p{Script=Han}))?/u;
+/** The army's prefix, or a bracket that a watermark left after one stray character. */
+const STRAY_START = /^中国人民解放军(?=.{5})|^(.)\(/u;
 const GROUP =
     /第?([A-Z]?\d{1,4}|[A-Z]\d?)(?:专业)?组|专业组\(?([A-Z]?\d{1,4})\)?|\(([A-Z]?\d{1,3})\)/u;
 const SUBJECT = '(?:首选|再选)?(?:物理?|化学?|生物?学?|(?:思想)?政治?|历史|史|地理?|技术|不限)';
@@ -21,7 +23,7 @@ const ELECTIVES = new RegExp(
 );
 
 export const readInstitutionLabel = (published: string): InstitutionLabel => {
-    const text = foldInstitutionName(published).replace(LEADING, '');
+    const text = foldInstitutionName(published).replace(LEADING, '').replace(STRAY_START, '$1');
     const group = GROUP.exec(text);
     const [head = '', ...rest] = text
         .replace(GROUP, '(')

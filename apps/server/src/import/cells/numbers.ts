@@ -2,7 +2,7 @@ import {BadCell} from '../problem';
 import {squeezed} from './text';
 
 const PLAIN = /^\d{1,9}$/u;
-const GROUPED = /^\d{1,3}(?:[,'’_]\d{3})+(?:\.\d+)?$/u;
+const GROUPED = /^[1-9]\d{0,2}(?:[,'’_]\d{3})+(?:\.\d+)?$/u;
 const RANGE = /^(.+?)(?:[-–—―~→至到]+)(.+)$/u;
 /** Keeps every stored number within a 32-bit column. */
 const LARGEST = 999_999_999;
@@ -10,9 +10,30 @@ const LARGEST = 999_999_999;
 const withoutUnit = (text: string): string =>
     squeezed(text).replace(/^[¥$+]|(分|名|位|人|个|元(\/学?年)?)$/gu, '');
 
-/** A comma is a decimal mark here: these numbers stay under a thousand. */
+/** `6.185E+02` is exact, but a spreadsheet's `1.23E+05` has lost digits. */
+const withoutExponent = (digits: string): string => {
+    const [, decimals = '', exponent] = /^\d(?:[.,](\d+))?e\+?(\d{1,2})$/iu.exec(digits) ?? [];
+    if (exponent === undefined) {
+        return digits;
+    }
+    if (decimals.length < Number(exponent)) {
+        throw new BadCell('was shortened by a spreadsheet; widen the column and save it again');
+    }
+    return String(Number(digits.replace(',', '.')));
+};
+
+/** Drops thousands marks that cannot be anything else, and makes a decimal comma a point. */
+const withPlainMarks = (digits: string): string => {
+    if (/^\d{1,3}((\.\d{3})+,\d+|(\.\d{3}){2,})$/u.test(digits)) {
+        return digits.replaceAll('.', '').replace(',', '.');
+    }
+    // 588,113 is a score with its tie-breakers, but 1,093 is a thousand and more.
+    const isGrouped = GROUPED.test(digits) && !/^\d{3},\d{3}$/u.test(digits);
+    return isGrouped ? digits.replace(/[,'’_]/gu, '') : digits.replace(',', '.');
+};
+
 export const asDecimal = (text: string): number => {
-    const digits = PLAIN.test(text) ? text : withoutUnit(text).replace(',', '.');
+    const digits = PLAIN.test(text) ? text : withPlainMarks(withoutExponent(withoutUnit(text)));
     if (!/^(\d{1,9}(\.\d*)?|\.\d+)$/u.test(digits)) {
         throw new BadCell('is not a number');
     }
@@ -28,10 +49,7 @@ export const asCount = (text: string): number => {
     if (/^[1-9]\d{0,2}\.\d{3}$/u.test(digits)) {
         throw new BadCell('could be thousands or a fraction; write it without the dot');
     }
-    const count = Math.round(
-        asDecimal(GROUPED.test(digits) ? digits.replace(/[,'’_]/gu, '') : digits),
-    );
-    return Math.min(count, LARGEST);
+    return Math.round(asDecimal(GROUPED.test(digits) ? digits.replace(/[,'’_]/gu, '') : digits));
 };
 
 /** A rank, the worse end of a tie such as `393-447`, or the bound in `前50名`. */
@@ -83,11 +101,14 @@ export const asRatio = (text: string): number => {
 export const yearFrom =
     (earliest: number) =>
     (text: string): number => {
-        const digits = PLAIN.test(text) ? text : squeezed(text).replace(/(年度?|[.,]0+)$|,/gu, '');
-        if (!PLAIN.test(digits) || Number(digits) < earliest || Number(digits) > 2100) {
+        const digits = PLAIN.test(text)
+            ? text
+            : squeezed(text).replace(/年度?$|(?<=^\d)\.(?=\d{3}$)/u, '');
+        const year = /^\d[\d.,e+']*$/iu.test(digits) ? asDecimal(digits) : NaN;
+        if (!Number.isInteger(year) || year < earliest || year > 2100) {
             throw new BadCell('is not a year of four digits');
         }
-        return Number(digits);
+        return year;
     };
 
 export const asYear = yearFrom(1977);
@@ -102,5 +123,5 @@ export const asTuition = (text: string): number | null => {
     if (/^免(学)?费$/u.test(fee)) {
         return 0;
     }
-    return /^[\d,.]+$/u.test(withoutUnit(fee)) ? asCount(fee) : null;
+    return /^\d[\d,.'’e+]*$/iu.test(withoutUnit(fee)) ? asCount(fee) : null;
 };

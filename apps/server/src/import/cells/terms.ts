@@ -14,10 +14,10 @@ export const asProvince = memoise((text): ProvinceCode => {
     return province.code;
 });
 
-/** Null for art, sport and vocational streams, which are ranked on scales of their own. */
+/** Art, sport and vocational streams are `other`: they are ranked on scales of their own. */
 export const asTrack = memoise(
-    oneOf<Track | null>('a track (物理, 历史, 理科, 文科 or 综合)', [
-        [/艺术|体育|美术|音乐|舞蹈|书法|播音|表演|对口|三校生|蒙授/u, null],
+    oneOf<Track | 'other'>('a track (物理, 历史, 理科, 文科 or 综合)', [
+        [/艺术|体育|美术|音乐|舞蹈|书法|播音|表演|对口|三校生|蒙授/u, 'other'],
         [/^physics$|^[^历]*物理[^历]*$|^物$/u, 'physics'],
         [/^history$|^[^物]*历史[^物]*$|^[历史]$/u, 'history'],
         [/^science$|^(普通类?\(?)?理(科|工)?类?\)?$/u, 'science'],

@@ -27,9 +27,11 @@ export const squeezed = (text: string): string => text.normalize('NFKC').replace
 
 export const asText = (text: string): string => text.replace(/\r\n?/gu, '\n');
 
+const BESIDE_CHINESE = /(?<=[\p{Script=Han}（），、]) | (?=[\p{Script=Han}（），、])/gu;
+
 /** One line. Spaces that only pad Chinese text, or come from a wrapped cell, are dropped. */
 export const asName = (text: string): string =>
-    /\s/u.test(text) ? text.replace(/\s+/gu, ' ').replace(/ (?![\w(])|(?<![\w,.)&]) /gu, '') : text;
+    /\s/u.test(text) ? text.replace(/\s+/gu, ' ').replace(BESIDE_CHINESE, '') : text;
 
 const jsonList = (items: string[]): string =>
     JSON.stringify(items.map(item => item.trim()).filter(Boolean));

@@ -56,5 +56,5 @@ export const readStart = async (path: string, enough: number): Promise<Buffer> =
 /** Only Unicode and GB are in use here, and chardet takes a table of mostly digits for Big5. */
 export const encodingOf = (bytes: Buffer): string =>
     analyse(bytes)
-        .find(({name}) => /^(UTF-|GB|ASCII)/u.test(name))
+        .find(({name}) => /^(UTF-8|UTF-16|GB|ASCII)/u.test(name))
         ?.name.replace('ASCII', 'UTF-8') ?? 'GB18030';

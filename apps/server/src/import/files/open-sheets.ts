@@ -1,4 +1,3 @@
-import iconv from 'iconv-lite';
 import {Problem} from '../problem';
 import {encodingOf, readStart} from './bytes';
 import {checkSize, LIMITS} from './limits';
@@ -23,7 +22,7 @@ export const openSheets = async (path: string): Promise<Sheet[]> => {
         return workbookSheets(await readWhole(path));
     }
     const encoding = encodingOf(start);
-    const text = iconv.decode(start, encoding);
+    const text = new TextDecoder(encoding).decode(start);
     if (text.trim() === '') {
         throw new Problem('the file is empty');
     }
@@ -31,6 +30,6 @@ export const openSheets = async (path: string): Promise<Sheet[]> => {
         throw new Problem('it is a PDF; copy its table into a spreadsheet and import that');
     }
     return /^\s*<[!?a-z]/iu.test(text)
-        ? workbookSheets(iconv.decode(await readWhole(path), encoding))
+        ? workbookSheets(new TextDecoder(encoding).decode(await readWhole(path)))
         : textSheets(path, text, encoding);
 };

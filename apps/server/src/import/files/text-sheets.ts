@@ -1,7 +1,7 @@
 import {pipeline} from 'node:stream';
 import {CsvError, parse} from 'csv-parse';
 import {parse as parseAll} from 'csv-parse/sync';
-import iconv from 'iconv-lite';
+
 import {Problem} from '../problem';
 import {readBytes} from './bytes';
 import {LIMITS} from './limits';
@@ -34,8 +34,16 @@ const explain = ({code, records}: CsvError): Problem => {
     return new Problem(`row ${Number(records) + 1}: ${cause}`);
 };
 
+async function* decoded(bytes: AsyncIterable<Buffer>, encoding: string) {
+    const decoder = new TextDecoder(encoding);
+    for await (const chunk of bytes) {
+        yield decoder.decode(chunk, {stream: true});
+    }
+    yield decoder.decode();
+}
+
 async function* readRows(bytes: AsyncIterable<Buffer>, encoding: string, options: Dialect) {
-    const records = pipeline(bytes, iconv.decodeStream(encoding), parse(options), () => {});
+    const records = pipeline(decoded(bytes, encoding), parse(options), () => {});
     let chunk: SheetRow[] = [];
     let number = 0;
     try {

@@ -3,7 +3,7 @@ import {groupBy} from '@college-advisor/core/collections';
 import {campusPlaceIn, isAddress} from '@college-advisor/core/names/institution-label';
 import {asCity} from '../cells/terms';
 import {textList} from '../../services/catalogue';
-import type {Directory, Institution} from './directory';
+import {isUnmatched, type Directory, type Institution} from './directory';
 
 /** Towns with well-known campuses, which a small catalogue may have no institution in. */
 const CAMPUS_CITIES: Record<string, ProvinceCode> = {
@@ -53,13 +53,16 @@ export class Campuses {
     inName(name: string): Institution | undefined {
         const [, parentName = '', tail = ''] = /^(.+?(?:大学|学院))(.+)$/u.exec(name) ?? [];
         const parent = this.directory.named(parentName);
-        const place = parent && campusPlaceIn(tail);
-        if (parent && place) {
+        if (!parent || isUnmatched(parent)) {
+            return undefined;
+        }
+        const place = campusPlaceIn(tail);
+        if (place) {
             return this.at(parent, place, parent.name + tail);
         }
         // Any other 学院 may be an independent college, which shares nothing with its namesake.
         const isMedicalSchool = ['医学部', '医学院'].includes(tail);
-        return parent && (isMedicalSchool || tail === `${parent.city}医学院`)
+        return isMedicalSchool || tail === `${parent.city}医学院`
             ? this.create(parent, parent.name + tail, parent.city ?? '')
             : undefined;
     }

@@ -11,11 +11,11 @@ type OtherName = DataRow<'institutionNames'>;
 export const isUnmatched = ({moeCode, province, parentId}: Institution): boolean =>
     !moeCode && !province && !parentId;
 
-/** Drops what only one publisher adds: "The", an acronym, or "(China)". */
+/** Drops what only one publisher adds: "The", an acronym, a gloss in mid-name, or "(China)". */
 const englishKey = (name: string): string =>
     name
         .normalize('NFKC')
-        .replace(/\([A-Z]{2,}\)|[(,-]\s*China\)?\s*$/gu, '')
+        .replace(/\([^)]*[A-Z]{2}[^)]*\)|\([^)]*\)(?=\s*\w)|[(,-]\s*China\)?\s*$/gu, '')
         .toLowerCase()
         .replace(/^the |\band\b|[^a-z\d]/gu, '');
 

@@ -14,6 +14,8 @@ export interface Match {
     electives: string | null;
     /** What else the name said, such as 中外合作 or 国家专项. */
     admissionType: string | null;
+    /** A table that joins codes to its institutions joins them to its programs too. */
+    hasCode: boolean;
 }
 
 const LONGEST_NAME = 200;
@@ -68,7 +70,8 @@ export class Matcher {
             institution = located ?? institution;
             types.push(...(located ? [] : [part]));
         }
-        return {institution, groupCode, electives, admissionType: types.join('/') || null};
+        const hasCode = /^[A-Z]\d{3}/u.test(text);
+        return {institution, groupCode, electives, hasCode, admissionType: types.join('/') || null};
     }
 
     private longestKnown(head: string, parts: string[]): [Institution, string[]] {

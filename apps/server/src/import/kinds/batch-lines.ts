@@ -8,7 +8,8 @@ export const batchLines: TableKind = {
     name: 'batch-lines',
     table: 'batchLines',
     fields: [...SLICE_FIELDS, 'batch', 'lineScore'],
-    fit: ({has}) => fitsIf(has('batch') && has('lineScore'), FIT.likely),
+    fit: ({has, namesSchools}) =>
+        fitsIf(!namesSchools && has('batch') && has('lineScore'), FIT.likely),
     sections: ['year', 'track'],
     // 批次 | 物理类 | 历史类: a column headed by a track alone holds that track's lines.
     unnamedColumns: (rest, matched) =>

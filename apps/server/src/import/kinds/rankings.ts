@@ -1,5 +1,5 @@
 import {parseRank} from '@college-advisor/core/ratings/published-rank';
-import {asCount, asYear} from '../cells/numbers';
+import {asCount, asDecimal, asYear} from '../cells/numbers';
 import {asCity, asSubjectCode} from '../cells/terms';
 import {asName, squeezed} from '../cells/text';
 import type {Institution} from '../institutions/directory';
@@ -19,9 +19,11 @@ const MAINLAND =
     /^(china|china\(mainland\)|mainlandchina|chinamainland|cn|chn|中国|中国大陆|中国内地)$/iu;
 
 const asPublishedRank = (text: string): string => {
-    const rank = squeezed(text)
-        .replace(/[.,]0{1,2}$|^#|,(?=\d{3})/gu, '')
-        .replace(/[–—~]/u, '-');
+    const rank = /^[\d.,]+(e\+?\d+)?$/iu.test(text)
+        ? String(asCount(text))
+        : squeezed(text)
+              .replace(/^#|,(?=\d{3})/gu, '')
+              .replace(/[–—~]/u, '-');
     if (!parseRank(rank) && !/^(reporter|unranked|未上榜)$/iu.test(rank)) {
         throw new BadCell('is not a rank such as 12, =47, 201-250, 500+ or 财1');
     }
@@ -29,12 +31,11 @@ const asPublishedRank = (text: string): string => {
 };
 
 /** A score or a band of scores, spelled one way however the sheet had formatted it. */
-const asPoints = (text: string): string => {
-    const points = squeezed(text)
-        .replace(/,(?=\d{3}(\.|$))/u, '')
-        .replace(/,/gu, '.');
-    return /^\d+\.\d+$/u.test(points) ? String(Number(Number(points).toFixed(6))) : points;
-};
+const asPoints = (text: string): string =>
+    squeezed(text)
+        .split(/[-–—~]/u)
+        .map(end => Number(asDecimal(end).toFixed(6)))
+        .join('-');
 
 const exactRank = (text: string): number | null => {
     const span = parseRank(asPublishedRank(text));
@@ -103,15 +104,17 @@ const RANKED_FIELDS = [
     'points',
 ] as const;
 
+const rankingFit: TableKind['fit'] = ({has, clearly}, options) => {
+    const named = has('ranking') || options.ranking !== undefined;
+    const fit = clearly('rank') ? FIT.close : FIT.loose;
+    return fitsIf(has('institution') && has('rank'), named ? FIT.certain : fit);
+};
+
 export const rankings: TableKind = {
     name: 'rankings',
     table: 'rankings',
     fields: [...RANKED_FIELDS, 'scope', 'overallRank'],
-    fit: ({has, clearly}) =>
-        fitsIf(
-            has('institution') && has('rank'),
-            clearly('rank', 'ranking') ? FIT.close : FIT.loose,
-        ),
+    fit: rankingFit,
     repeatsWith: ['institution'],
     open: session => ({
         read: row => {
@@ -128,8 +131,7 @@ export const subjectRankings: TableKind = {
     name: 'subject-rankings',
     table: 'subjectRankings',
     fields: [...RANKED_FIELDS, 'subject', 'subjectCode', 'tier'],
-    fit: ({has, clearly}) =>
-        fitsIf(has('institution') && clearly('rank') && has('subject'), FIT.close),
+    fit: (offered, options) => fitsIf(offered.has('subject'), rankingFit(offered, options)),
     open: session => ({
         read: row => {
             const subject = row.need('subject', asName);

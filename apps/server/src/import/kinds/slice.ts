@@ -12,27 +12,22 @@ export const SLICE_FIELDS = ['province', 'year', 'track'] as const;
 export const sliceName = ({province, year, track}: Slice): string =>
     `${PROVINCES[province].name} ${year} ${TRACK_NAMES[track]}`;
 
-const provinceOf = (row: Row, {options}: Session) => {
+const provinceOf = (row: Row) => {
     const province = row.fact('province', asProvince);
-    if (province !== (options.province ?? province)) {
+    if (province !== (row.facts.province ?? province)) {
         row.fail(
             'province',
-            `${PROVINCES[province].name} contradicts --province; drop the flag, or, if the column ` +
-                'says where the institution is, add --column province=none',
+            `${PROVINCES[province].name} contradicts the title or --province. If the column says ` +
+                'where the institution is, add --column province=none; otherwise drop the flag ' +
+                'or add --ignore-titles',
         );
     }
     return province;
 };
 
 /** Files often call 理科 物理 and the reverse. The track that was really sat is stored. */
-const trackSat = (
-    row: Row,
-    slice: Omit<Slice, 'track'>,
-    given: Track | undefined,
-    session: Session,
-) => {
+const trackSat = (row: Row, slice: Omit<Slice, 'track'>, named: Track, session: Session) => {
     const sat = tracksFor(slice.province, slice.year);
-    const named = given ?? (sat.length === 1 ? sat[0]! : row.lacks('track'));
     if (sat.includes(named)) {
         return named;
     }
@@ -47,17 +42,18 @@ const trackSat = (
 
 /** A row's province, year and track. Null for a stream that the product does not cover. */
 export const sliceOf = (row: Row, session: Session): Slice | null => {
-    const province = provinceOf(row, session);
+    const province = provinceOf(row);
     const year = row.fact('year', asYear);
     if (year !== (session.options.year ?? year)) {
         session.notes.say(`The file's own year ${year} was used instead of --year.`);
     }
-    const cell = row.read('track', text => ({track: asTrack(text)}));
-    if (cell?.track === null) {
+    const sat = tracksFor(province, year);
+    const named = row.fact('track', asTrack, sat.length === 1 ? sat[0] : undefined);
+    if (named === 'other') {
         session.notes.tally('of art, sport or vocational streams passed over', () => row.place());
         return null;
     }
-    const track = trackSat(row, {province, year}, cell?.track ?? row.facts.track, session);
+    const track = trackSat(row, {province, year}, named, session);
     return {province, year, track};
 };
 

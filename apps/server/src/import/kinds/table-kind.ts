@@ -13,6 +13,8 @@ import type {Facts, ImportOptions} from '../options';
 export interface Offered {
     has: (...fields: Field[]) => boolean;
     clearly: (...fields: Field[]) => boolean;
+    /** Some heading, understood or not, speaks of institutions or programs. */
+    namesSchools: boolean;
 }
 
 /** What a kind of table works with while one file is read. */

@@ -13,6 +13,16 @@ export interface Block {
     facts: Facts;
 }
 
+/** One such column beside several years' or tracks' columns cannot be true of them all. */
+const FIGURES: readonly Field[] = [
+    'minScore',
+    'avgScore',
+    'minRank',
+    'planCount',
+    'count',
+    'cumulativeRank',
+    'points',
+];
 const EVERYONE = /全体|全部|所有|合计|总计|^(all|total)$/iu;
 
 export const describeColumn = ({index, group, text}: Header): string =>
@@ -46,12 +56,15 @@ const byHeading = (repeated: Column[][]): Column[][] | null => {
     return distinct ? runs.map(([, run]) => run) : null;
 };
 
-const ambiguity = (columns: Column[]): Problem => {
-    const {field, index} = columns[0]!;
+const ambiguity = (repeated: Column[][]): Problem => {
+    const [columns = []] = repeated;
     const shown = columns.slice(0, 4).map(describeColumn).join(', ');
+    const flags = repeated.map(
+        ([first]) => `--column ${first!.field}=${columnLetter(first!.index)}`,
+    );
     return new Problem(
-        `columns ${shown}${columns.length > 4 ? ', …' : ''} could each be ${field}; choose one, ` +
-            `as in --column ${field}=${columnLetter(index)}, or give each a sheet of its own`,
+        `columns ${shown}${columns.length > 4 ? ', …' : ''} could each be ${columns[0]!.field}; ` +
+            `choose, as in ${flags.join(' ')}`,
     );
 };
 
@@ -82,8 +95,10 @@ export const splitIntoBlocks = (columns: readonly Column[], kind: TableKind): Bl
     const headed = byHeading([...repeated, dated]);
     const runs = headed ?? inTurn(repeated, kind);
     if (!runs) {
-        throw ambiguity(repeated[0]!);
+        throw ambiguity(repeated);
     }
-    const shared = single.filter(column => !(headed && dated.includes(column)));
+    const shared = single.filter(
+        column => !(headed && (dated.includes(column) || FIGURES.includes(column.field))),
+    );
     return runs.map(run => blockOf(shared, run));
 };

@@ -15,6 +15,7 @@ export interface FoundHeader {
 }
 
 const MAX_HEADER_ROWS = 3;
+const SCHOOL_WORD = /院校|学校|高校|大学|专业|school|universit|college|institution|ranking/iu;
 
 const filled = (row: SheetRow): number => row.cells.filter(cell => cell.trim()).length;
 
@@ -52,13 +53,21 @@ const columnsFor = (kind: TableKind, headers: Header[], options: ImportOptions):
 
 const readingOf = (sheet: Sheet, rows: SheetRow[], options: ImportOptions) => {
     const headers = readHeaders(rows);
+    const namesSchools = !options.table && headers.some(({text}) => SCHOOL_WORD.test(text));
     const readings = TABLE_KINDS.filter(({name}) => name === (options.table ?? name)).map(kind => {
         const columns = columnsFor(kind, headers, options);
         const clarity = (...fields: Field[]) =>
             Math.max(0, ...columns.filter(c => fields.includes(c.field)).map(c => c.clarity));
         const has = (...fields: Field[]) => clarity(...fields) > 0;
         const clearly = (...fields: Field[]) => clarity(...fields) === CLEAR;
-        return {sheet, kind, rows, headers, columns, fit: kind.fit({has, clearly}, options)};
+        return {
+            sheet,
+            kind,
+            rows,
+            headers,
+            columns,
+            fit: kind.fit({has, clearly, namesSchools}, options),
+        };
     });
     return (
         readings

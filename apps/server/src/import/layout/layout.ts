@@ -3,6 +3,7 @@ import type {Facts, ImportOptions} from '../options';
 import {Problem, quoted} from '../problem';
 import {splitIntoBlocks, type Block} from './blocks';
 import {isChosen, type FoundHeader} from './find-header';
+import type {Column} from './headers';
 import {factsIn, isRemark} from './title-facts';
 
 /** One sheet's table as it is understood. */
@@ -47,8 +48,22 @@ const chosenBlocks = (blocks: Block[], options: ImportOptions): Block[] => {
     return chosen;
 };
 
+/** A heading merged over a code and a name stands above the code; the name is one to the right. */
+const pastCodes = ({sheet, rows, headers, columns}: FoundHeader): Column[] => {
+    const first = sheet.head.find(row => row.number > rows.at(-1)!.number)?.cells ?? [];
+    return columns.map(column => {
+        const {field, index} = column;
+        const isCode = /^\s*[A-Z]?\d[\dA-Z]*\s*$/u.test(first[index] ?? '');
+        const hasNameNext =
+            !headers[index + 1]?.text && /\p{Script=Han}/u.test(first[index + 1] ?? '');
+        const moves = (field === 'institution' || field === 'program') && isCode && hasNameNext;
+        return moves ? {...column, index: index + 1} : column;
+    });
+};
+
 export const layOut = (found: FoundHeader, options: ImportOptions): Layout => {
-    const {sheet, kind, rows, columns} = found;
+    const {sheet, kind, rows} = found;
+    const columns = pastCodes(found);
     checkChoices(found, options);
     const above = sheet.head
         .filter(row => row.number < rows[0]!.number)
@@ -60,9 +75,11 @@ export const layOut = (found: FoundHeader, options: ImportOptions): Layout => {
         const all = options.ignoreTitles ? {} : factsIn(titles.join('；'));
         const stated = Object.entries(all).filter(([name]) => {
             const [{columns: named}] = blocks as [Block];
-            return kind.fields.some(field => field === name && !named[field]);
+            return kind.fields.some(
+                field => field === name && (!named[field] || field === 'province'),
+            );
         });
-        return {...found, blocks, titles, stated: Object.fromEntries(stated)};
+        return {...found, columns, blocks, titles, stated: Object.fromEntries(stated)};
     } catch (error) {
         const place = `row ${rows.at(-1)!.number}`;
         throw error instanceof Problem ? new Problem(`${place}: ${error.message}`) : error;

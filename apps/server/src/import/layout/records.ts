@@ -8,13 +8,15 @@ import type {Layout} from './layout';
 import {Row} from './row';
 import {factsIn, isRemark} from './title-facts';
 
+const UNIT = /^([(（[][^\d]*[)）\]]|[分人名个元%-]|元\/年)?$/u;
 const TOTAL = /^(合\s*计|总\s*计|小\s*计|totals?|sum)[:：]?$/iu;
 /** What is left of a data row that lost its other cells. It must fail, not pass for a note. */
 const STRAY_VALUE = /^[\d.,]+$|^[^\s:：,，。]{2,20}(大学|学院|学校)$/u;
 
 /** Turns a sheet's rows into records, passing over notes, sections and repeated headers. */
 export class RecordReader {
-    private facts: Facts[] = [];
+    private facts: Facts[];
+    private readonly above: Facts[];
     private readonly headerEnd: number;
 
     constructor(
@@ -22,12 +24,18 @@ export class RecordReader {
         flags: Facts,
         private readonly notes: Notes,
     ) {
+        this.above = layout.blocks.map(() => ({}));
         this.headerEnd = layout.rows.at(-1)!.number;
         this.facts = layout.blocks.map(block => ({...layout.stated, ...flags, ...block.facts}));
     }
 
     recordsOf(row: SheetRow): Row[] {
-        if (row.number <= this.headerEnd || this.repeatsHeader(row) || this.isAside(row)) {
+        if (
+            row.number <= this.headerEnd ||
+            this.repeatsHeader(row) ||
+            this.givesUnits(row) ||
+            this.isAside(row)
+        ) {
             return [];
         }
         const {blocks, sheet} = this.layout;
@@ -35,7 +43,7 @@ export class RecordReader {
         return blocks.flatMap((block, index) =>
             block.own.length > 0 && !block.own.some(column => row.cells[column.index]?.trim())
                 ? []
-                : new Row(sheet.name, row, block, this.facts[index]!),
+                : new Row(sheet.name, row, block, this.facts[index]!, this.above[index]!),
         );
     }
 
@@ -47,6 +55,10 @@ export class RecordReader {
                 return !cell || this.layout.rows.some(row => row.cells[index]?.trim() === cell);
             }) && cells.filter(cell => cell.trim()).length > 1
         );
+    }
+
+    private givesUnits({number, cells}: SheetRow): boolean {
+        return number === this.headerEnd + 1 && cells.every(cell => UNIT.test(cell.trim()));
     }
 
     private isAside({number, cells}: SheetRow): boolean {

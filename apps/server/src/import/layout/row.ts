@@ -7,6 +7,8 @@ import type {Field} from './synonyms';
 
 export type Parser<Value> = (text: string) => Value;
 
+const NO_CELLS: string[] = [];
+
 /** One record of a table. Whatever goes wrong in it is reported with its row and column. */
 export class Row {
     constructor(
@@ -15,7 +17,20 @@ export class Row {
         private readonly block: Block,
         /** From the flags, the title and the section that the row stands in. */
         readonly facts: Facts,
+        /** The last value that each fact's own column held. */
+        private readonly above: Partial<Record<keyof Facts, unknown>>,
     ) {}
+
+    /** For reporting on the row later, without holding its cells in memory. */
+    withoutCells(): Row {
+        return new Row(
+            this.sheetName,
+            {...this.source, cells: NO_CELLS},
+            this.block,
+            this.facts,
+            this.above,
+        );
+    }
 
     has(field: Field): boolean {
         return this.block.columns[field] !== undefined;
@@ -40,14 +55,27 @@ export class Row {
         return this.read(field, parse) ?? this.fail(field, 'the cell is empty');
     }
 
-    /** The row's own cell, or else what is known of the whole table. */
-    fact<Name extends keyof Facts>(name: Name, parse: Parser<NonNullable<Facts[Name]>>) {
-        return this.read(name, parse) ?? this.facts[name] ?? this.lacks(name);
+    /** The row's own cell, or else what is known of the whole table, or else `usual`. */
+    fact<Name extends keyof Facts, Value>(name: Name, parse: Parser<Value>, usual?: Value) {
+        const own = this.read(name, parse);
+        const value = own ?? this.facts[name] ?? usual;
+        // A blank under a merged cell may mean "as above", which a flag must not overrule.
+        if (own === null && (this.above[name] ?? value) !== value) {
+            this.fail(
+                name,
+                `the cell is empty, below one that says ${this.above[name]}; fill it in`,
+            );
+        }
+        this.above[name] = own ?? this.above[name];
+        return value ?? this.lacks(name);
     }
 
-    lacks(name: keyof Facts): never {
+    private lacks(name: keyof Facts): never {
         const cause = this.has(name) ? 'the cell is empty' : `no column or title gives the ${name}`;
-        return this.fail(name, `${cause}; pass --${name}`);
+        return this.fail(
+            name,
+            `${cause}; pass --${name}${name === 'ranking' ? ', or --table if this is no ranking' : ''}`,
+        );
     }
 
     place(field?: Field): string {

@@ -1,3 +1,5 @@
+import {groupBy} from '@college-advisor/core/collections';
+
 /**
  * Every header that is understood, by the field that it names. A field's own name is understood
  * too. Words after the bar are vague: they count only where the table has none from before it.
@@ -5,36 +7,37 @@
  */
 const SYNONYMS = {
     province:
-        '省份 生源地 生源省份 生源省市 招生省份 招生省市 高考省份 考生省份 省 | 省市 省区 地区',
+        '生源地 生源省份 生源省市 招生省份 招生省市 高考省份 考生省份 | province 省份 省 省市 省区 地区',
     year: '年份 年度 招生年份 录取年份 高考年份 年 | edition 版本',
     track: '科类 科类名称 科目类 文理科 文理 首选科目 首选 选科类别 考生科类 stream | 科目 类别 科别',
     batch: '批次 批次名称 录取批次 招生批次 batchname | 批次段',
 
     institution:
-        '院校 院校名称 学校 学校名称 高校 高校名称 院校名 学校名 校名 大学 大学名称 招生院校 投档单位 ' +
-        '院校代号及名称 院校代码及名称 学校代码及名称 院校代号名称 院校专业组名称 院校专业组 ' +
-        '院校及专业组 院校名称及专业组 单位名称 学位授予单位 建设高校 中文名 中文名称 现名 现校名 新校名 ' +
-        'institutionname school schoolname university universityname college collegename | ' +
-        'name 名称 schoolid',
+        '院校 院校名称 学校 学校名称 高校 高校名称 院校名 学校名 校名 大学 大学名称 招生院校 ' +
+        '院校代号及名称 院校代码及名称 学校代码及名称 单位名称 学位授予单位 建设高校 中文名 中文名称 ' +
+        '现名 现校名 新校名 institutionname school schoolname university universityname college ' +
+        'collegename | name 名称 schoolid 投档单位 院校专业组名称 院校专业组 院校及专业组',
     moeCode: '学校标识码 标识码 院校标识码 教育部代码',
     nameEn: '英文名 英文名称 英文校名 englishname',
     formerName: '曾用名 原名 原校名 原名称 原学校名称 旧名 oldname',
     alias: '别名 简称 别称',
 
-    group: '专业组 专业组代码 专业组代号 专业组编号 专业组号 组号 组代码 groupcode | 专业组名称 院校专业组代码',
+    group: '专业组代码 专业组代号 专业组编号 专业组号 组号 组代码 专业组 groupcode',
+    groupName: '专业组名称 | 院校专业组名称 院校专业组 投档单位',
+    unitCode: '院校专业组代码 院校专业组代号',
     program:
         '专业 专业名称 专业类名称 招生专业 录取专业 专业或专业类 专业名 programname major majorname ' +
         'programme | 专业类',
     codedProgram: '专业代号及名称 专业代码及名称 专业代号名称 专业代码名称',
     admissionType:
-        '招生类型 招生类别 录取类型 录取类别 计划性质 计划类别 计划类型 投档类型 | 类型 type',
+        '招生类型 招考类型 招生类别 录取类型 录取类别 计划性质 计划类别 计划类型 投档类型 | 类型 type',
     electives:
         '选科 选科要求 选考科目 选考科目要求 选考要求 科目要求 再选科目 再选科目要求 次选科目 ' +
         'requirement subjectrequirement | req subjects',
     planCount:
         '计划数 计划人数 招生计划 招生计划数 招生人数 投档计划数 投档计划 计划 plan | 录取人数 录取数',
     tuition: '学费 学费标准 收费标准 fee',
-    notes: '备注 说明 专业备注 note remark remarks | comment comments',
+    notes: '备注 | 说明 专业备注 其他要求 note remark remarks comment comments',
     minScore:
         '最低分 最低分数 最低成绩 投档最低分 最低投档分 投档最低分数 录取最低分 最低录取分 最低录取分数 ' +
         '投档线 投档分 投档分数 投档分数线 投档成绩 最低投档线 调档线 录取线 录取分数线 最低分数线 ' +
@@ -133,18 +136,43 @@ export const foldHeader = (header: string): string =>
         .toLowerCase()
         .replace(/[^\p{L}\p{N}]/gu, '');
 
+/** For figures under a heading that no synonym matches. These count as vague. */
+const PATTERNS: readonly (readonly [Field, RegExp])[] = [
+    ['institution', /^(招生|投档|录取|普通)?(高等)?(院校|学校|高校).*名称(?!.*代[码号])/u],
+    ['program', /^(招生|录取)?专业(?!组|群).*名称$/u],
+    [
+        'minScore',
+        /^(?!.*(最高|平均|同分|排序|控制|批次|位次|排位|名次|[语数]|科)).*(最低|投档).*(分|分数|线|成绩)$/u,
+    ],
+    ['minRank', /^(?!.*(最高|平均|同分)).*(最低|投档).*(位次|排位|排名|名次)号?$/u],
+    ['cumulativeRank', /^(?!.*(比|率)).*累[计积]/u],
+];
+
 export const CLEAR = 2;
 const VAGUE = 1;
 
-const CLARITY = new Map(
-    Object.entries(SYNONYMS).flatMap(([field, words]) => {
-        const [clear, vague = ''] = `${foldHeader(field)} ${words}`.split('|');
-        const entries = (list: string, clarity: number) =>
-            (list.match(/\S+/gu) ?? []).map(word => [`${field} ${word}`, clarity] as const);
-        return [...entries(clear!, CLEAR), ...entries(vague, VAGUE)];
+export interface Meaning {
+    field: Field;
+    clarity: number;
+}
+
+const MEANINGS = groupBy(
+    (Object.entries(SYNONYMS) as [Field, string][]).flatMap(([field, words]) => {
+        const [clear = [], vague = []] = words.split('|').map(list => list.trim().split(' '));
+        return [...new Set([foldHeader(field), ...clear, ...vague])].map(word => ({
+            word,
+            field,
+            clarity: vague.includes(word) ? VAGUE : CLEAR,
+        }));
     }),
+    ({word}) => word,
 );
 
-/** How surely a folded header names a field; 0 when it does not. */
-export const clarityOf = (field: Field, header: string): number =>
-    CLARITY.get(`${field} ${header}`) ?? 0;
+/** The fields that a folded header can name, and how surely. */
+export const meaningsOf = (header: string): Meaning[] => MEANINGS.get(header) ?? [];
+
+export const likelyMeaningsOf = (header: string): Meaning[] =>
+    PATTERNS.filter(([, pattern]) => pattern.test(header)).map(([field]) => ({
+        field,
+        clarity: VAGUE,
+    }));

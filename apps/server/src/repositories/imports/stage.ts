@@ -45,7 +45,7 @@ export class Stage {
     }
 
     /** Readies the rows for comparison with the stored ones. */
-    async seal(): Promise<void> {
+    async index(): Promise<void> {
         const {key, slice = []} = identityOf(this.table);
         await sql`create index ${sql.id(`${this.name}Key`)}
             on ${sql.id(this.name)} (${columnList([...slice, ...key])})`.execute(this.db);

@@ -1,0 +1,87 @@
+import type {DataScope} from '../repositories/data-versions';
+import type {Database} from '../repositories/database';
+import {allOf, ALWAYS, isOneOf} from '../repositories/imports/conditions';
+import {
+    DATA_TABLES,
+    isProvincial,
+    replacedTable,
+    type DataTable,
+} from '../repositories/imports/data-tables';
+import {listImports, markUndone, readRevision} from '../repositories/imports/history';
+import {listOfferedLines} from '../repositories/imports/offerings';
+import {distinctValues, scopesOfRows} from '../repositories/imports/replacement';
+import {addedBy, replacedBy, revertTable} from '../repositories/imports/undo';
+import type {Context} from '../services/context';
+import {commitChange, retryIfOvertaken} from './commit';
+import {offeringChanges} from './offerings';
+import {Problem} from './problem';
+
+export const importHistory = ({db}: Context) => listImports(db);
+
+/** Undoing a row that a later import has built on would lose track of what came before both. */
+const checkUndoable = async (db: Database, id: number): Promise<void> => {
+    const record = (await listImports(db)).find(row => row.id === id);
+    if (!record || record.undoneAt) {
+        throw new Problem(record ? `Import ${id} is already undone.` : `There is no import ${id}.`);
+    }
+    const later = new Set<number>();
+    for (const table of DATA_TABLES.filter(
+        name => name !== 'institutions' || name === record.tableName,
+    )) {
+        const ids = await distinctValues(db, replacedTable(table), 'replacedBy', addedBy(id));
+        ids.forEach(other => later.add(Number(other)));
+    }
+    if (later.size > 0) {
+        const ids = [...later].sort((a, b) => b - a).join(', ');
+        throw new Problem(`Rows of import ${id} have since been replaced. First undo ${ids}.`);
+    }
+};
+
+const touchedTables = async (db: Database, id: number) => {
+    const touched: {table: DataTable; scopes: DataScope[]}[] = [];
+    // Institutions go last, when it is known which of them nothing points at any more.
+    for (const table of DATA_TABLES.toReversed()) {
+        const scopes = [
+            ...(await scopesOfRows(db, table, table, addedBy(id))),
+            ...(await scopesOfRows(db, table, replacedTable(table), replacedBy(id))),
+        ];
+        touched.push({table, scopes});
+    }
+    return touched
+        .filter(({scopes}) => scopes.length > 0)
+        .map(({table, scopes}) => ({
+            table,
+            scopes,
+            within: isProvincial(table) ? isOneOf('province', scopes) : ALWAYS,
+        }));
+};
+
+const undoOnce = async ({db, now}: Context, id: number) => {
+    const revision = await readRevision(db);
+    await checkUndoable(db, id);
+    const tables = await touchedTables(db, id);
+    const lines = tables.find(({table}) => table === 'admissionLines');
+    const offerings = lines
+        ? await offeringChanges(
+              db,
+              await listOfferedLines(db, replacedTable('admissionLines'), replacedBy(id)),
+              allOf(lines.within, addedBy(id)),
+          )
+        : {add: [], remove: []};
+    const reverted: {table: DataTable; removed: number; restored: number}[] = [];
+    await commitChange(
+        db,
+        {revision, offerings, scopes: tables.flatMap(({scopes}) => scopes)},
+        async trx => {
+            await markUndone(trx, id, now().toISOString());
+            for (const {table, within} of tables) {
+                reverted.push({table, ...(await revertTable(trx, table, id, within))});
+            }
+        },
+    );
+    return reverted;
+};
+
+/** Takes back one import, in one transaction. */
+export const undoImport = (context: Context, id: number) =>
+    retryIfOvertaken(() => undoOnce(context, id));
