@@ -17,14 +17,14 @@ test('acceptance 2: Yangtze Delta and 985, then a refinement', async () => {
         await press(control);
     }
     expect(await screen.findByText(/共 8 所 · 长三角 · 985/)).toBeOnTheScreen();
-    expect(rows()).toHaveLength(8);
+    expect(rows().length).toBe(8);
     for (const row of rows()) {
         expect(within(row).getByText('985')).toBeOnTheScreen();
         expect(within(row).getByText(/^(上海|江苏|浙江|安徽).* · 长三角$/)).toBeOnTheScreen();
     }
 
     await typeInto('在结果中再找：校名、城市、类型', '南京');
-    await waitFor(() => expect(rows()).toHaveLength(2));
+    await waitFor(() => expect(rows().length).toBe(2));
     expect(screen.getByText('东南大学')).toBeOnTheScreen();
 });
 
@@ -65,7 +65,7 @@ test('acceptance 3: a fourth institution is refused, and three are favorites', a
     expect(await screen.findByText('请先移除一所')).toBeOnTheScreen();
 
     await app.navigate('Favorites');
-    await waitFor(() => expect(rows('favorite-row')).toHaveLength(3));
+    await waitFor(() => expect(rows('favorite-row').length).toBe(3));
     three.forEach(name => expect(screen.getByLabelText(`对比${name}`)).toBeChecked());
 
     await press('查看对比（3/3）');

@@ -1,4 +1,4 @@
-import {screen, waitFor, within} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import {press, setUpApp, typeInto} from '../../testing/app';
 
 const app = setUpApp();
@@ -6,7 +6,7 @@ const app = setUpApp();
 const addProgram = async name => {
     await press('添加专业');
     await typeInto('搜索专业', name);
-    await waitFor(() => expect(screen.getAllByTestId('program-row')).toHaveLength(1));
+    await screen.findByText('已显示全部 1 条');
     await press(name);
 };
 

@@ -7,7 +7,7 @@ import {
 } from '@college-advisor/contract/institution-traits';
 import {PROVINCES} from '@college-advisor/contract/provinces';
 import {groupBy} from '@college-advisor/core/collections';
-import {foldForSearch} from '@college-advisor/core/institution-filter';
+import {foldForSearch, type Searchable} from '@college-advisor/core/institution-filter';
 import {listDoubleHighGroups, listFirstClassNames} from '../../repositories/institution-facts';
 import {loadCatalogue, textList, type CatalogueInstitution} from '../catalogue';
 import {cachedWithCatalogue} from '../data-cache';
@@ -22,7 +22,7 @@ export interface OtherName {
 }
 
 /** An institution with everything that a search can ask about it. */
-export interface DirectoryEntry extends CatalogueInstitution {
+export interface DirectoryEntry extends Searchable {
     /** Known only as a name in a table of figures, where it may be a misprint. */
     unverified: boolean;
     foldedName: string;
@@ -70,8 +70,9 @@ export const loadDirectory = cachedWithCatalogue(async context => {
             institution.row;
         const otherNames = otherNamesOf(institution);
         const groups = doubleHigh.get(id) ?? [];
+        // No spread: V8 would give each entry a shape of its own, and every search would crawl.
         return {
-            ...institution,
+            summary: institution.summary,
             searchText: [foldForSearch(name), ...otherNames.map(({folded}) => folded)].join('\n'),
             unverified: !moeCode && !(parentId ? city : province),
             foldedName: foldForSearch(name),
@@ -90,5 +91,5 @@ export const loadDirectory = cachedWithCatalogue(async context => {
     entries.sort(
         (a, b) => Number(a.unverified) - Number(b.unverified) || compare(a.summary, b.summary),
     );
-    return new Map(entries.map(entry => [entry.row.id, entry]));
+    return new Map(entries.map(entry => [entry.summary.id, entry]));
 });

@@ -12,21 +12,33 @@ import {optionsOf} from '../../shared/options';
 import {Text} from '../../shared/Text';
 import {UnderlineTabs} from '../../shared/UnderlineTabs';
 import {cohortName} from '../line-text';
-import {gradesTable, overviewTable, programsTable, type TableRow} from './comparison-table';
+import {
+    BY_CATEGORY,
+    gradesTable,
+    overviewTable,
+    programsTable,
+    type TableRow,
+} from './comparison-table';
 
 const TOPIC_NAMES = {overview: '概况', grades: '学科评估', programs: '开设专业'};
 const TABLES = {overview: overviewTable, grades: gradesTable, programs: programsTable};
+
+const CELL_COLORS: Partial<Record<string, 'secondary' | 'amber'>> = {
+    [DASH]: 'secondary',
+    [BY_CATEGORY]: 'amber',
+};
 
 /** The heads above the table keep the same columns. */
 export const columnStyles = StyleSheet.create({
     row: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: spacing.xs,
-        paddingHorizontal: spacing.lg,
+        gap: spacing.sm,
+        paddingLeft: spacing.lg,
+        paddingRight: spacing.sm,
         paddingVertical: spacing.sm,
     },
-    label: {width: '26%'},
+    label: {width: '24%'},
     cell: {flex: 1},
 });
 
@@ -43,7 +55,7 @@ const Row = ({row: {label, cells}, names}: {row: TableRow; names: string[]}) => 
             const [value, caption] = cell.split('\n');
             return (
                 <View key={names[index]} style={columnStyles.cell}>
-                    <Text align="center" color={value === DASH ? 'secondary' : 'heading'}>
+                    <Text align="center" color={CELL_COLORS[cell] ?? 'heading'}>
                         {value}
                     </Text>
                     {caption ? (

@@ -23,6 +23,8 @@ export interface TableRow {
 type Table = Section<TableRow>[];
 type CellReader = (column: Column) => string | false | null | undefined;
 
+export const BY_CATEGORY = '大类';
+
 const filled = ({cells}: TableRow) => cells.filter(cell => cell !== DASH).length;
 
 /** A row that is unknown for every institution is left out. */
@@ -132,7 +134,7 @@ export const programsTable = (columns: Column[]): Table => {
     return [...groupBy(programs, ({level}) => `${PROGRAM_LEVEL_NAMES[level]}专业`)].map(
         ([title, ofLevel]) => ({
             title,
-            note: `“大类”指按专业类招生，未必含这个专业；${DASH} 表示没有查到招生记录。`,
+            note: `“${BY_CATEGORY}”指按专业类招生，未必含这个专业；${DASH} 表示没有查到招生记录。`,
             items: rowsOf(
                 columns,
                 ofLevel.map(({code, name, category, level}) => [
@@ -144,7 +146,7 @@ export const programsTable = (columns: Column[]): Table => {
                               column.offered.otherAdmissions.some(
                                   other => other.name === category,
                               ) &&
-                              '大类',
+                              BY_CATEGORY,
                 ]),
             ).sort((a, b) => filled(b) - filled(a)),
         }),

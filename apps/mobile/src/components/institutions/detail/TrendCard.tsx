@@ -1,7 +1,7 @@
 import {BATCH_NAMES} from '@college-advisor/contract/enums';
 import type {ScoreTrend} from '@college-advisor/contract/figures';
 import {PROVINCES} from '@college-advisor/contract/provinces';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useProfile} from '../../../app/hooks';
 import {spacing} from '../../../config/theme';
 import {DASH, formatNumber} from '../../../utils/format';
@@ -20,35 +20,31 @@ const COLUMNS: [head: string, textOf: (year: Year) => string][] = [
     ['线差', ({margin}) => (margin === null ? DASH : `${margin > 0 ? '+' : ''}${margin}`)],
 ];
 
-const YearTable = ({years}: {years: Year[]}) => (
-    <View style={styles.table}>
-        <View aria-hidden style={styles.row}>
-            {COLUMNS.map(([head], index) => (
-                <Text
-                    key={head}
-                    variant="caption"
-                    color="secondary"
-                    style={index ? styles.cell : styles.first}>
-                    {head}
-                </Text>
-            ))}
-        </View>
-        {[...years].reverse().map(year => (
-            <View
-                key={year.year}
-                accessible
-                role="group"
-                aria-label={COLUMNS.map(([head, textOf]) => `${head} ${textOf(year)}`).join('，')}
-                style={styles.row}>
-                {COLUMNS.map(([head, textOf], index) => (
-                    <Text key={head} bold={index === 1} style={index ? styles.cell : styles.first}>
-                        {textOf(year)}
-                    </Text>
+/** Laid out by column, so that each is as wide as its text needs at any size. */
+const YearTable = ({years}: {years: Year[]}) => {
+    const newestFirst = [...years].reverse();
+    const spoken = newestFirst.map(year =>
+        COLUMNS.map(([head, textOf]) => `${head} ${textOf(year)}`).join('，'),
+    );
+    return (
+        <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.grow}>
+            <View accessible role="group" aria-label={spoken.join('。')} style={styles.table}>
+                {COLUMNS.map(([head, textOf]) => (
+                    <View key={head} style={styles.column}>
+                        <Text variant="caption" color="secondary">
+                            {head}
+                        </Text>
+                        {newestFirst.map(year => (
+                            <Text key={year.year} bold={head === '最低分'}>
+                                {textOf(year)}
+                            </Text>
+                        ))}
+                    </View>
                 ))}
             </View>
-        ))}
-    </View>
-);
+        </ScrollView>
+    );
+};
 
 export const TrendCard = ({trend: {years, batch, derived}}: {trend: ScoreTrend}) => {
     const profile = useProfile();
@@ -88,8 +84,7 @@ export const TrendCard = ({trend: {years, batch, derived}}: {trend: ScoreTrend})
 };
 
 const styles = StyleSheet.create({
-    table: {gap: spacing.sm},
-    row: {flexDirection: 'row'},
-    first: {flex: 2},
-    cell: {flex: 3, textAlign: 'right'},
+    grow: {flexGrow: 1},
+    table: {flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm},
+    column: {alignItems: 'flex-end', gap: spacing.sm},
 });

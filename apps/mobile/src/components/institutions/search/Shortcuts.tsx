@@ -32,9 +32,16 @@ export const Shortcuts = () => {
 const styles = StyleSheet.create({
     card: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         marginTop: spacing.xs,
         borderRadius: radii.menu,
         backgroundColor: colors.card,
     },
-    shortcut: {flex: 1, alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.md},
+    shortcut: {
+        flexGrow: 1,
+        paddingHorizontal: spacing.sm,
+        alignItems: 'center',
+        gap: spacing.xs,
+        paddingVertical: spacing.md,
+    },
 });
