@@ -1,0 +1,55 @@
+import {BATCHES, TIERS} from '@college-advisor/contract/enums';
+import {VIEWS} from '@college-advisor/core/backtest/trials';
+import {afterAll, describe, expect, it} from 'vitest';
+import {runBacktest} from '../../apps/server/src/services/backtest/run-backtest';
+import {startRealServer} from './real-server';
+
+const server = await startRealServer();
+afterAll(() => server.close());
+const {overall, provinces} = await runBacktest(server.context, 2025);
+
+// The figures of docs/method.md, with a little room for changes in how names are matched.
+const LIMITS = {
+    programs: {cases: 800_000, coverage: 0.81, brier: 0.865, calibration: 0.6},
+    institutions: {cases: 140_000, coverage: 0.88, brier: 0.865, calibration: 0.65},
+};
+
+describe.each(VIEWS)('predicting 2025 for %s', view => {
+    const {methods, ratioToBestPeer, coverage, lists} = overall[view];
+    const limits = LIMITS[view];
+
+    it('covers most lines', () => {
+        expect(methods.product.cases).toBeGreaterThan(limits.cases);
+        expect(coverage.predicted / coverage.lines).toBeGreaterThan(limits.coverage);
+    });
+
+    it('beats the best peer and the formula on published ranks', () => {
+        expect(ratioToBestPeer.brier).toBeLessThan(limits.brier);
+        expect(ratioToBestPeer.localCalibrationError).toBeLessThan(limits.calibration);
+        expect(methods.product.brier).toBeLessThan(0.88 * methods.rawFormula.brier);
+    });
+
+    it('has safeties that hold overall and in every province and track', () => {
+        expect(methods.product.tiers.safety.hitRate).toBeGreaterThan(0.98);
+        const rated = provinces.filter(market => market[view].methods.product.cases > 0);
+        const weak = rated.filter(
+            market => market[view].methods.product.tiers.safety.hitRate < 0.94,
+        );
+        expect(rated).toHaveLength(48);
+        expect(weak.map(({name, track}) => `${name} ${track}`)).toEqual([]);
+    });
+
+    it.each(TIERS)('is within 7 points in the %s tier', tier => {
+        const {predicted, hitRate} = methods.product.tiers[tier];
+        expect(Math.abs(predicted - hitRate)).toBeLessThan(0.07);
+    });
+
+    it('gives lists a back-tested chance within 5 points, and within 6 in each batch', () => {
+        const worstGap = kinds =>
+            Math.max(...Object.values(kinds).map(kind => Math.abs(kind.backtested - kind.hitRate)));
+        expect(worstGap(lists)).toBeLessThan(0.05);
+        for (const batch of BATCHES) {
+            expect(worstGap(overall.batches[batch][view].lists)).toBeLessThan(0.06);
+        }
+    });
+});
