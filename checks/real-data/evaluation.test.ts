@@ -89,5 +89,7 @@ describe('"fill for me"', () => {
         const fits = body.slots.flatMap(({programs}) => programs.map(p => p.eligibility));
         expect(fits.filter(fit => fit === 'ineligible' || fit === 'likelyMismatch')).toEqual([]);
         expect(fits).toHaveLength(9);
+        const names = body.slots.map(({programs}) => programs[0].name);
+        expect(names.filter(name => /化工|化学|医学|材料/.test(name))).toEqual([]);
     });
 });

@@ -42,20 +42,23 @@ const readsApi = api.injectEndpoints({
     }),
 });
 
-interface Lifecycle<Data> {
-    dispatch: ThunkDispatch<never, unknown, UnknownAction>;
-    queryFulfilled: Promise<{data: Data}>;
-}
+type ApiState = {api: ReturnType<typeof api.reducer>};
 
 /** Fetched even when no screen shows it, so that its offline copy is never behind. */
-const refreshHistory = () =>
-    readsApi.endpoints.evaluationHistory.initiate(undefined, {
-        subscribe: false,
-        forceRefetch: true,
-    });
+const refreshHistory = async (dispatch: ThunkDispatch<ApiState, unknown, UnknownAction>) => {
+    // A fetch already under way may predate the change, and would swallow this one.
+    await dispatch(readsApi.util.getRunningQueryThunk('evaluationHistory', undefined));
+    const options = {subscribe: false, forceRefetch: true};
+    await dispatch(readsApi.endpoints.evaluationHistory.initiate(undefined, options));
+};
+
+interface Lifecycle {
+    dispatch: Parameters<typeof refreshHistory>[0];
+    queryFulfilled: Promise<{data: Evaluation}>;
+}
 
 /** A report opens at once, and offline, from the answer that made or renamed it. */
-const keepReport = async (_request: unknown, {dispatch, queryFulfilled}: Lifecycle<Evaluation>) => {
+const keepReport = async (_request: unknown, {dispatch, queryFulfilled}: Lifecycle) => {
     const report = (await queryFulfilled.catch(() => null))?.data;
     if (report) {
         void saveOfflineCopy(addressOf(report.id), report);
@@ -64,7 +67,7 @@ const keepReport = async (_request: unknown, {dispatch, queryFulfilled}: Lifecyc
                 {endpointName: 'evaluation', arg: report.id, value: report},
             ]),
         );
-        void dispatch(refreshHistory());
+        await refreshHistory(dispatch);
     }
 };
 
@@ -104,7 +107,7 @@ export const {
             onQueryStarted: async (id, {dispatch, queryFulfilled}) => {
                 if (await queryFulfilled.catch(() => null)) {
                     void evictOfflineCopy(addressOf(id));
-                    void dispatch(refreshHistory());
+                    await refreshHistory(dispatch);
                 }
             },
         }),

@@ -82,6 +82,24 @@ describe('POST /evaluations/proposal', () => {
         expect(body.verdict).toBe('sound');
     });
 
+    it('proposes no program of unknown requirement to a student without chemistry', async () => {
+        const lines = [
+            {institution: '核工大学', programName: '核化工与核燃料工程', minRank: 20_000},
+        ];
+        const electives = ['physics', 'biology', 'geography'];
+        const {user} = await listWorkbench(server, {province: '13', lines}, {electives});
+        const request = {batch: 'bachelor', count: 1};
+        expect((await user.post('/evaluations/proposal', request)).body.slots).toEqual([]);
+        const chemist = await listWorkbench(
+            server,
+            {province: '13'},
+            {electives: ['physics', 'chemistry', 'biology']},
+        );
+        expect((await chemist.user.post('/evaluations/proposal', request)).body.slots).toHaveLength(
+            1,
+        );
+    });
+
     it("keeps the student's own slots in their order, and obeys the filters", async () => {
         const slots = [await henan.slot('梯5大学'), await henan.slot('梯1大学')];
         const proposal = await propose({count: 4, slots, filters: {cities: ['洛阳']}});

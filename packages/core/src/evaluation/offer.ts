@@ -1,4 +1,4 @@
-import type {ChanceDetail} from '@college-advisor/contract/chance';
+import type {Chance, ChanceDetail} from '@college-advisor/contract/chance';
 
 /** One cut-off history, and this student's chance of clearing it. */
 export type Line = ChanceDetail;
@@ -21,11 +21,14 @@ export interface Offer {
     programs: ProgramLine[];
 }
 
-export const isOpen = (line: Line): boolean => line.eligibility !== 'ineligible';
+export const isOpen = (line: Chance): boolean => line.eligibility !== 'ineligible';
 
-/** Nothing suggests that the student cannot take it, and it comes with no special terms. */
-export const isPlainChoice = (line: Line): boolean =>
-    isOpen(line) && line.eligibility !== 'likelyMismatch' && line.label === null;
+/** Nothing suggests that the student cannot take it, or that it comes with special terms. */
+export const isPlainChoice = (line: Chance): boolean =>
+    isOpen(line) &&
+    line.eligibility !== 'likelyMismatch' &&
+    line.label === null &&
+    !line.flags.includes('farBelow');
 
 /** The line that the student is likeliest to clear; one with a figure beats one without. */
 export const easiestOf = <Item extends Line>(lines: readonly Item[]): Item | null =>

@@ -33,7 +33,7 @@ export const DraftSettings = ({draft, onBatch, onCount}: Props) => {
                 <View style={styles.words}>
                     <Text variant="rowTitle">志愿个数</Text>
                     <Text variant="caption" color="secondary">
-                        {`${PROVINCES[province].name}${BATCH_NAMES[batch]}可填 ${choices} 个`}
+                        {`${PROVINCES[province].name}可填 ${choices} 个`}
                         {choices > count && '，这里是一部分'}
                     </Text>
                 </View>

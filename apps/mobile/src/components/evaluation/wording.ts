@@ -36,14 +36,15 @@ export const overallText = (chance: number | null): string =>
 export const backtestLabel = (estimated: boolean): string =>
     estimated ? '回测把握（估计）' : '回测把握';
 
-/** Such as 2027 年 580 分 · 2026 年位次 12,000. */
+/** Such as 2027 年预估 580 分 · 2026 年位次 12,000. One year is named once. */
 export const describeStanding = (student: ReportStudent): string => {
     const {scoreMode, examYear, score, rank, rankYear, topBand} = student;
     const guess = scoreMode === 'estimate' ? '预估' : '';
+    const otherYear = rankYear === examYear ? '' : `${rankYear} 年`;
+    const rankLead = score === null ? `${rankYear} 年${guess}` : otherYear;
     return joinDetails(
         score !== null && `${examYear} 年${guess} ${score} 分`,
-        rank !== null &&
-            `${rankYear} 年${score === null ? guess : ''}位次${topBand ? '前' : ''} ${formatNumber(rank)}`,
+        rank !== null && `${rankLead}位次${topBand ? '前' : ''} ${formatNumber(rank)}`,
     );
 };
 

@@ -15,8 +15,8 @@ import {loadCatalogue} from '../catalogue';
 import type {Context} from '../context';
 import {openForecast, type Forecast} from '../prediction/forecast';
 import {invalidFields} from '../refusal';
+import {slotFinder} from './find-slot';
 import {alreadySaved, findReport, saveEvaluation} from './history';
-import {slotFinder} from './propose';
 import {readList, viewFor, type ScoredList} from './read-list';
 
 /** The student's name is left out: a report is made to be passed round the family. */
@@ -35,7 +35,7 @@ const studentOf = ({profile, standing, examYear}: Forecast): ReportStudent => ({
 const defaultTitle = ({forecast, stage, slots}: ScoredList): string => {
     const batch = stage ? STAGE_NAMES[stage] : BATCH_NAMES[forecast.batch];
     const first = slots[0]?.offer.institutionName.slice(0, 14);
-    return `${batch} · ${first}${slots.length > 1 ? `等 ${slots.length} 个志愿` : ''}`;
+    return `${batch} · ${first}${slots.length > 1 ? '等' : ''}`;
 };
 
 const judge = (list: ScoredList, student: ReportStudent) => {

@@ -16,7 +16,9 @@ import {loadCatalogue, requireInstitution} from '../catalogue';
 import type {Context} from '../context';
 import {openForecast, type Forecast} from '../prediction/forecast';
 
-/** An institution that admits in both 一批 and 二批 has one line, so a program's stands in for the other. */
+const PINYIN = new Intl.Collator('zh');
+
+/** An institution in both 一批 and 二批 has a line for one; a program stands in for the other. */
 const lineInStage = (line: Line | null, programs: Line[], stage: Stage | null): Line | null =>
     stage && line?.stage && line.stage !== stage
         ? (easiestOf(programs.filter(each => each.stage === stage && isPlainChoice(each))) ?? line)
@@ -29,15 +31,17 @@ export const offerOf = (
 ): Offer => {
     const groups = forecast
         .groupsAt(id)
-        .map(line => ({...line, code: line.groupCode ?? line.lineKey}));
+        .map(line => Object.assign(line, {code: line.groupCode ?? line.lineKey}));
     // Group numbers are reassigned every year, so one from an older record links to nothing.
     const groupYear = Math.max(0, ...groups.map(({latest}) => latest.year));
-    const programs = forecast.programsAt(id).map(line => ({
-        ...line,
-        code: line.lineKey,
-        name: line.programName ?? line.lineKey,
-        groupCode: line.latest.year === groupYear ? line.groupCode : undefined,
-    }));
+    // Assigned, not spread: a list can bring several hundred lines, and copying them is slow.
+    const programs = forecast.programsAt(id).map(line =>
+        Object.assign(line, {
+            code: line.lineKey,
+            name: line.programName ?? line.lineKey,
+            groupCode: line.latest.year === groupYear ? line.groupCode : undefined,
+        }),
+    );
     const line = lineInStage(
         forecast.institution(id) ?? forecast.linesAt(id)[0] ?? null,
         programs,
@@ -66,7 +70,7 @@ export const readSlotOptions = async (
         tier: caller.vip ? line.tier : null,
     });
     const byName = (a: SlotOption, b: SlotOption) =>
-        b.lastYear - a.lastYear || a.name.localeCompare(b.name, 'zh');
+        b.lastYear - a.lastYear || PINYIN.compare(a.name, b.name);
     return {
         sample: forecast.sample,
         groups: groups.map(group => toOption(group, group.code, group.code)).sort(byName),

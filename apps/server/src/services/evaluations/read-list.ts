@@ -47,7 +47,7 @@ const stagesOf = (forecast: Forecast, {institutionId, programCodes}: SlotInput):
 };
 
 const listStage = (forecast: Forecast, inputs: readonly SlotInput[]): Stage | null =>
-    PROVINCES[forecast.profile.province].batchesMergedYear === null
+    forecast.open.staged
         ? (inputs.map(input => stagesOf(forecast, input)).find(({length}) => length === 1)?.[0] ??
           null)
         : null;

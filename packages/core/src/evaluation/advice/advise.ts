@@ -13,7 +13,7 @@ import {noSafety} from './no-safety';
 import {bunched, outOfOrder} from './order';
 import {rejectionRisk} from './rejection';
 import type {Finding, ListFacts, Rule} from './rule';
-import {programRestriction, reassignmentScope, specialAdmission} from './terms';
+import {programRestriction, reassignmentScope, specialAdmission, suspectLine} from './terms';
 
 /** Findings of one severity and risk keep this order. */
 const RULES: Rule[] = [
@@ -29,6 +29,7 @@ const RULES: Rule[] = [
     institutionLineOnly,
     reassignmentScope,
     specialAdmission,
+    suspectLine,
     bunched,
     staleHistory,
     volatileHistory,

@@ -2,7 +2,7 @@ import {TIER_NAMES} from '@college-advisor/contract/enums';
 import {groupBy} from '../../collections';
 import {findingFor, type PlacedSlot, type Rule} from './rule';
 
-/** Closer than this, the order is a matter of taste. */
+/** Within a tier, or closer than this, the order is a matter of taste. */
 const CLEARLY_EASIER = 0.15;
 const BUNCH = {minSlots: 4, minShare: 2 / 3};
 
@@ -14,6 +14,7 @@ export const outOfOrder: Rule = ({slots}) => {
     const buried = scored.filter((slot, index) =>
         scored
             .slice(0, index)
+            .filter(above => above.line?.tier !== slot.line?.tier)
             .some(above => above.probability - slot.probability >= CLEARLY_EASIER),
     );
     const hardestFirst = [...scored].sort((a, b) => a.probability - b.probability);

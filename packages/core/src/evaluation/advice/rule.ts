@@ -15,6 +15,7 @@ export type AdviceCode =
     | 'reassignmentScope'
     | 'programRestriction'
     | 'specialAdmission'
+    | 'suspectLine'
     | 'noHistory'
     | 'exactRankNeeded'
     | 'thinHistory'

@@ -69,3 +69,14 @@ export const specialAdmission: Rule = ({slots}) =>
             message: `${name}含${named}招生，单独划线，通常另有报考资格、培养方式或更高的学费。填报前请读招生章程。`,
         }));
     });
+
+export const suspectLine: Rule = ({slots}) =>
+    findingFor(
+        slots.filter(({chosen}) => chosen.some(({flags}) => flags.includes('farBelow'))),
+        names => ({
+            code: 'suspectLine',
+            severity: 'warning',
+            title: '有专业的分数低得反常',
+            message: `${names}里有专业比该校热门专业低很多，可能是未注明的中外合作或异地校区。请核对招生计划和学费，先不要靠它保底。`,
+        }),
+    );
