@@ -1,5 +1,6 @@
 import type {Paging} from '@college-advisor/contract/inputs';
 import type {ProvinceCode} from '@college-advisor/contract/provinces';
+
 import type {Database} from './database';
 import {inCohorts, LINE_COLUMNS, type Cohorts} from './figures';
 

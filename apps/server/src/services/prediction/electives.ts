@@ -6,7 +6,7 @@ import {tableOf, type LineRef} from './line-keys';
 import type {OpenMarket} from './markets';
 
 export const usualElectives = (open: OpenMarket, {kind, row}: LineRef): string | null =>
-    open.findProgram(textAt(tableOf(open, kind), 'baseName', row))?.electives ?? null;
+    open.programs.usualElectivesOf(textAt(tableOf(open, kind), 'baseName', row));
 
 const ownEligibility = (open: OpenMarket, line: LineRef, subjects: Subject[]): Eligibility =>
     checkElectives(

@@ -31,7 +31,7 @@ const ownKey = (open: OpenMarket, {kind, row}: LineRef): string =>
 export const lineKeyOf = (open: OpenMarket, line: LineRef): string => {
     const key =
         line.kind === 'programs' ? textAt(tableOf(open, 'programs'), 'key', line.row) : null;
-    return open.findProgram(key)?.code ?? ownKey(open, line);
+    return open.programs.codeOf(key) ?? ownKey(open, line);
 };
 
 /** A key given out before the catalogue had the program still finds its line. */

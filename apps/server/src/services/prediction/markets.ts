@@ -20,9 +20,10 @@ export interface OpenMarket {
     sample: boolean;
     version: string;
     catalogue: Catalogue;
-    findProgram: ProgramFinder;
+    programs: ProgramFinder;
     grades: Grades;
-    /** Whether 一批 and 二批 are filed separately. Older lines name a stage in other provinces too. */
+
+    /** Whether 一批 and 二批 are filed separately. */
     staged: boolean;
     ordering: Ordering;
     /** The batch's control lines of the latest year that has any, highest first. */
@@ -46,8 +47,9 @@ const cachedMarket = cachedUntilImport(
             sample: source.sample,
             version,
             catalogue,
-            findProgram: await loadProgramFinder(context, batch),
+            programs: await loadProgramFinder(context, batch),
             grades: await loadGrades(context),
+
             staged: batch === 'bachelor' && PROVINCES[province].batchesMergedYear === null,
             ordering: await loadOrdering(context, catalogue, batch),
             controlLines: published.filter(

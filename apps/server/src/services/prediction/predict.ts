@@ -46,7 +46,7 @@ const whatIf = ({open: {market}, standing, batch}: Forecast, results: Results): 
 };
 
 const stagesOf = ({open}: Forecast, {view}: PredictRequest) =>
-    STAGES.filter(stage => open.staged && tableOf(open, view).texts.includes(stage));
+    STAGES.filter(stage => tableOf(open, view).texts.includes(stage));
 
 /**
  * A free user sees the first rows of each tier and no others, whatever the page. Filters are for

@@ -1,24 +1,32 @@
 import type {Batch} from '@college-advisor/contract/enums';
 import {readProgramName} from '@college-advisor/core/names/program';
+import {usualElectivesByName} from '@college-advisor/core/results/usual-electives';
 import type {ProgramTable} from '../../repositories/tables/catalogue';
 import {loadCatalogue} from '../catalogue';
 import {cachedUntilImport} from '../data-cache';
 
-/** The catalogue program that has exactly this name, brackets aside. */
-export type ProgramFinder = (baseName: string | null) => ProgramTable | undefined;
+/** What the catalogue knows of a published name. Only a whole name matches. */
+export interface ProgramFinder {
+    codeOf: (name: string | null) => string | undefined;
+    usualElectivesOf: (name: string | null) => string | null;
+}
 
-/** Where two levels share a name, the earlier one is meant. */
+/** Where two levels share a name, the later one is meant. */
 const LEVELS: Record<Batch, ProgramTable['level'][]> = {
-    bachelor: ['bachelor', 'vocationalBachelor'],
+    bachelor: ['vocationalBachelor', 'bachelor'],
     junior: ['junior'],
 };
 
 export const loadProgramFinder = cachedUntilImport<[Batch], ProgramFinder>(
     () => ['catalogue'],
     async (context, batch) => {
-        const programs = [...(await loadCatalogue(context)).programs.values()];
-        const preferred = LEVELS[batch].flatMap(level => programs.filter(p => p.level === level));
-        const byName = new Map(preferred.reverse().map(p => [readProgramName(p.name).key, p]));
-        return baseName => byName.get(baseName ?? '');
+        const all = [...(await loadCatalogue(context)).programs.values()].reverse();
+        const programs = LEVELS[batch].flatMap(level => all.filter(row => row.level === level));
+        const codes = new Map(programs.map(({name, code}) => [readProgramName(name).key, code]));
+        const electives = usualElectivesByName(programs);
+        return {
+            codeOf: name => codes.get(name ?? ''),
+            usualElectivesOf: name => electives.get(name ?? '') ?? null,
+        };
     },
 );

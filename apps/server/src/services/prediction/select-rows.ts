@@ -49,7 +49,7 @@ export const selectRows = (
     if (view === 'institutions' && !admissionTypes.includes('other')) {
         keepWhere(selection, table, 'label', label => !PART_OF_INSTITUTION.test(label ?? ''));
     }
-    if (stage && open.staged) {
+    if (stage) {
         // Many tables do not say which of the two batches a line is in; those lines stay.
         keepWhere(selection, table, 'stage', own => own === null || own === stage);
     }

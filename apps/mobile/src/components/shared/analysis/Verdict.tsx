@@ -2,6 +2,7 @@ import type {ChanceDetail, LineFlag} from '@college-advisor/contract/chance';
 import type {Analysis} from '@college-advisor/contract/prediction';
 import {formatProbability} from '@college-advisor/contract/probability-text';
 import {StyleSheet, View} from 'react-native';
+import {useProfile} from '../../../app/hooks';
 import {spacing, tierColors} from '../../../config/theme';
 import {formatNumber, joinDetails} from '../../../utils/format';
 import {Card} from '../Card';
@@ -23,12 +24,15 @@ const FLAG_TEXTS: Record<LineFlag, string> = {
     needsExactRank: '它的投档线在一分一段表的最高分段之内，填写准确位次后才能判断。',
 };
 
-const cautionsOf = (line: ChanceDetail): string[] => {
+const cautionsOf = (line: ChanceDetail, hasElectives: boolean): string[] => {
     const {eligibility, electives, grade} = line;
     return [
         eligibility === 'ineligible' && `选科要求为“${electives}”，你的选考科目不能报考。`,
         eligibility === 'likelyMismatch' &&
             `${electives ? `这个专业通常要求“${electives}”` : '这所院校的专业通常要求别的科目'}，你的选科可能不符，不能用来保底。`,
+        eligibility === 'unchecked' &&
+            hasElectives &&
+            '选科未核对：记录里没有写明要求，请查看今年的招生计划。',
         line.insufficientData && '数据不足：只有一年的记录，看不出起伏。',
         ...line.flags.map(flag => FLAG_TEXTS[flag]),
         !line.programCode && line.tier && '过了这条线可以投档，但热门专业的分数往往更高。',
@@ -48,6 +52,7 @@ const factsOf = ({electives, eligibility, planCount, tuition, notes}: ChanceDeta
 export const Verdict = ({analysis, line}: {analysis: Analysis; line: ChanceDetail}) => {
     const {standing, batch} = analysis;
     const {probability, tier} = line;
+    const {electives} = useProfile();
     const facts = factsOf(line);
     return (
         <Card>
@@ -87,7 +92,7 @@ export const Verdict = ({analysis, line}: {analysis: Analysis; line: ChanceDetai
                     </Text>
                 ) : null}
             </View>
-            {cautionsOf(line).map(text => (
+            {cautionsOf(line, electives.length > 0).map(text => (
                 <Text key={text} variant="caption" color="secondary">
                     {text}
                 </Text>
