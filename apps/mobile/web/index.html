@@ -26,6 +26,12 @@
                 margin: 0 auto;
                 background: #f2f2f2;
             }
+            /* The stack gives a covered screen no size, which loses a list's place and makes it
+               draw every row. Hide the screen at its full size instead. */
+            #root [aria-hidden='true'][style*='display: none'] {
+                display: flex !important;
+                visibility: hidden;
+            }
         </style>
     </head>
     <body>
