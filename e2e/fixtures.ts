@@ -77,7 +77,6 @@ const appOn = (page: Page, server: RemoteServer, serverUrl: string) => {
 export const test = base.extend<{app: ReturnType<typeof appOn>}, {server: RemoteServer}>({
     server: [
         // Playwright reads a fixture's needs from this pattern, so it has to be written out.
-        // eslint-disable-next-line no-empty-pattern
         async ({}, provide) => {
             const server = await startRemoteServer();
             await provide(server);

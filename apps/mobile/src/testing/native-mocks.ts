@@ -1,12 +1,12 @@
 jest.mock('@react-native-async-storage/async-storage', () =>
-    require('@react-native-async-storage/async-storage/jest'),
+    jest.requireActual('@react-native-async-storage/async-storage/jest'),
 );
 jest.mock('@react-native-community/netinfo', () =>
-    require('@react-native-community/netinfo/jest/netinfo-mock'),
+    jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock(
     'react-native-safe-area-context',
-    () => require('react-native-safe-area-context/jest/mock').default,
+    () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-share', () => ({open: jest.fn(async () => ({success: true}))}));
 jest.mock('../platform/Pager', () => jest.requireActual('../platform/Pager.web'));

@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {startTestServer, type TestServer} from './test-server';
 
 /** The child process behind `remote-server.ts`: it holds one test server at a time on loopback. */
@@ -15,13 +16,30 @@ await once(listener.listen(0, '127.0.0.1'), 'listening');
 
 type Options = Parameters<typeof startTestServer>[0];
 
+const unanswered = new Set<unknown>();
+
+/** A test can end while the app still waits; closing the database then would log a failure. */
+const finishRequests = async () => {
+    for (let waits = 0; unanswered.size > 0 && waits < 250; waits++) {
+        await sleep(20);
+    }
+    unanswered.clear();
+    listener.closeAllConnections();
+};
+
 const commands = {
     restart: async (options: Options) => {
         const previous = server;
         server = undefined;
-        listener.closeAllConnections();
+        await finishRequests();
         await previous?.close();
         const fresh = await startTestServer(options);
+        fresh.app.addHook('onRequest', async request => {
+            unanswered.add(request);
+        });
+        fresh.app.addHook('onSend', async request => {
+            unanswered.delete(request);
+        });
         await fresh.app.ready();
         [server, reachable] = [fresh, true];
         return `http://127.0.0.1:${(listener.address() as AddressInfo).port}`;

@@ -23,7 +23,13 @@ export const Shortcuts = () => {
                     onPress={() => navigation.navigate(route)}
                     style={styles.shortcut}>
                     <Icon name={icon} size={36} color={colors.card} />
-                    <Text variant="caption" bold color="card" style={styles.label}>
+                    <Text
+                        variant="caption"
+                        bold
+                        color="card"
+                        align="center"
+                        maxFontSizeMultiplier={1.2}
+                        style={styles.label}>
                         {label}
                     </Text>
                 </Touchable>
@@ -35,13 +41,11 @@ export const Shortcuts = () => {
 const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
-        flexWrap: 'wrap',
-        gap: spacing.xs,
-        paddingHorizontal: spacing.md,
+        paddingHorizontal: spacing.sm,
         paddingBottom: spacing.md,
         backgroundColor: colors.band,
     },
-    shortcut: {flexGrow: 1, minWidth: 76, alignItems: 'center', gap: spacing.xs},
+    shortcut: {flex: 1, alignItems: 'center', gap: spacing.xs},
     label: {
         overflow: 'hidden',
         paddingHorizontal: spacing.sm,

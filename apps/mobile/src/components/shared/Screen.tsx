@@ -42,6 +42,7 @@ export const Screen = ({
 }: PropsWithChildren<Props>) => {
     const insets = useSafeAreaInsets();
     const bottom = useIsTab() ? 0 : insets.bottom;
+    const clearOfHomeBar = {marginBottom: footer ? 0 : bottom};
     const refresh = usePullToRefresh(onRefresh);
     const top = summary ? <BandOverlap>{summary}</BandOverlap> : null;
 
@@ -63,13 +64,13 @@ export const Screen = ({
                         style={[
                             styles.content,
                             Boolean(summary) && styles.underSummary,
-                            {marginBottom: footer ? 0 : bottom},
+                            clearOfHomeBar,
                         ]}>
                         {children}
                     </View>
                 </ScrollView>
             ) : (
-                <View style={[styles.fill, {marginBottom: footer ? 0 : bottom}]}>
+                <View style={[styles.fill, clearOfHomeBar]}>
                     {top}
                     {children}
                 </View>

@@ -1,0 +1,89 @@
+import {expect, test} from './fixtures';
+
+for (const timezoneId of ['Pacific/Honolulu', 'America/New_York', 'Pacific/Kiritimati']) {
+    test.describe(`on a phone in ${timezoneId}`, () => {
+        test.use({timezoneId});
+
+        test('the countdown and the calendar keep China time', async ({app, page}) => {
+            await app.open();
+            await page.getByRole('button', {name: '高考还有 152 天'}).click();
+            await expect(page.getByRole('radio', {name: '今天 1月6日 星期三 廿九'})).toBeChecked();
+        });
+    });
+}
+
+test('a swipe turns the month', async ({app, page}) => {
+    await app.open({screen: 'Calendar'});
+    await expect(page.getByRole('heading', {name: '2027年1月'})).toBeVisible();
+    await app.expectAccessible();
+
+    const input = await page.context().newCDPSession(page);
+    for (const [type, x] of [
+        ['touchStart', 320],
+        ['touchMove', 220],
+        ['touchMove', 100],
+    ] as const) {
+        await input.send('Input.dispatchTouchEvent', {type, touchPoints: [{x, y: 260}]});
+    }
+    await input.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+    await expect(page.getByRole('radio', {name: '2月6日 星期六 春节'})).toBeChecked();
+});
+
+test("articles open by category, and the browser's Back and Reload keep their place", async ({
+    app,
+    page,
+}) => {
+    await app.open();
+    await page.getByRole('button', {name: '最新文章：查看全部'}).click();
+    await page.getByRole('tab', {name: '高考资讯'}).click();
+    await expect(app.text('还没有高考资讯')).toBeVisible();
+    await page.getByRole('tab', {name: '专业解读'}).click();
+    await page.getByRole('button', {name: '这些专业名字相近'}).click();
+    await expect(page.getByRole('heading', {name: '建筑学与土木工程'})).toBeVisible();
+    await app.expectAccessible();
+
+    await page.goBack();
+    await expect(page.getByRole('tab', {name: '专业解读', selected: true})).toBeVisible();
+    await page.goForward();
+    await page.reload();
+    await expect(page.getByRole('heading', {name: '建筑学与土木工程'})).toBeVisible();
+    await page.getByRole('button', {name: '返回'}).click();
+    await expect(page.getByRole('tab', {name: '首页', selected: true})).toBeVisible();
+});
+
+test('every tab opens, and hides the one before it', async ({app, page}) => {
+    await app.open();
+    const countdown = page.getByText('距 2027 年高考还有');
+    await expect(countdown).toBeVisible();
+    for (const name of ['院校', '专业', '智能填报', '测评', '我的']) {
+        const tab = page.getByRole('tablist', {name: '主导航'}).getByRole('tab', {name});
+        await tab.click();
+        await expect(tab).toHaveAttribute('aria-selected', 'true');
+        await expect(page.getByRole('heading', {level: 1})).toHaveCount(1);
+        await expect(countdown).toBeHidden();
+    }
+});
+
+test('an address with broken parameters leads back into the app', async ({app, page}) => {
+    await app.open({screen: 'Article'});
+    await expect(app.text('这个页面没能打开')).toBeVisible();
+    await page.getByRole('button', {name: '返回'}).click();
+    await expect(app.text('距 2027 年高考还有')).toBeVisible();
+});
+
+test('a long list keeps its place, and stays virtualised, under another screen', async ({
+    app,
+    page,
+}) => {
+    await app.open({screen: 'Institutions'});
+    const rows = page.getByRole('button', {name: /大学.*本科/});
+    await rows.first().hover();
+    await expect(async () => {
+        await page.mouse.wheel(0, 600);
+        await expect(page.getByRole('button', {name: '清华大学'})).toHaveCount(0, {timeout: 200});
+    }).toPass();
+    await rows.last().click();
+    await page.getByRole('button', {name: '返回'}).click();
+    await expect(rows.first()).toBeVisible();
+    await expect(page.getByRole('button', {name: '清华大学'})).toHaveCount(0);
+});
