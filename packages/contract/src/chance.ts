@@ -99,7 +99,7 @@ export const standingSchema = z.object({
     batchLine: controlLineSchema.nullable(),
     /** All of that year's lines for the batch: 一批 and 二批, or Tibet's two classes. */
     controlLines: z.array(controlLineSchema),
-    /** A real score under the exam year's line cannot be filed in this batch. */
+    /** A real result under the exam year's line cannot be filed in this batch. */
     belowBatchLine: z.boolean(),
 });
 export type Standing = z.infer<typeof standingSchema>;
@@ -123,6 +123,7 @@ export const NOTICE_CODES = [
     'electivesUnchecked',
     'electivesApplied',
     'filingChanceOnly',
+    'hitRates',
 ] as const;
 export type NoticeCode = (typeof NOTICE_CODES)[number];
 

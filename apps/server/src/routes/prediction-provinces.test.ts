@@ -95,5 +95,13 @@ describe('provincial rules', () => {
         expect(body.standing).toMatchObject({rank: 28_100, belowBatchLine: true});
         expect(codesOf(body)).toContain('belowBatchLine');
         expect(rowsOf(body)).toEqual([]);
+
+        for (const [rank, barred] of [
+            [27_100, false],
+            [27_101, true],
+        ]) {
+            const byRank = await student({province: '42', scoreMode: 'real', rank});
+            expect((await predictFor(byRank)).body.standing.belowBatchLine).toBe(barred);
+        }
     });
 });

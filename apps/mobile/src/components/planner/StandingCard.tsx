@@ -33,12 +33,13 @@ interface Props {
 
 const useFigures = ({batch, standing}: Props) => {
     const {province, track, scoreMode, estScore, realScore} = useProfile();
+    const savedScore = scoreMode === 'real' ? realScore : estScore;
     const lines = standing?.controlLines ?? [];
     const lowest = lines.length > 1 ? '最低' : '';
     return [
         {
             label: `${PROVINCES[province].name}${TRACK_NAMES[track]}分数`,
-            value: scoreMode === 'real' ? realScore : estScore,
+            value: standing ? standing.score : savedScore,
         },
         {
             label: standing?.rankYear ? `${standing.rankYear} 年位次` : '位次',

@@ -1,17 +1,22 @@
 import type {Batch} from '@college-advisor/contract/enums';
 import type {Profile} from '@college-advisor/contract/profile';
+import {PROVINCES} from '@college-advisor/contract/provinces';
 import {KINDS, type Kind} from '@college-advisor/core/prediction/cut';
 import {rowsOf, textAt} from '@college-advisor/core/prediction/histories';
 import type {Caller} from '../accounts/caller';
 import {requireProfile} from '../accounts/profile';
 import type {Context} from '../context';
 import {chanceOf, detailOf, type Applicant} from './chances';
+import {DATA_NOTICES} from './data-notices';
 import {lineOpenTo} from './electives';
 import {hasLineKey, ordinaryRow, tableOf, type LineRef} from './line-keys';
 import {loadMarket, type OpenMarket} from './markets';
-import {noticesFor} from './notices';
+import {noticesFrom} from './notice-rule';
 import {resultsFor, type ResultQuery} from './results';
 import {positionOf, standingIn} from './standing';
+import {STUDENT_NOTICES} from './student-notices';
+
+const NOTICES = [...DATA_NOTICES, ...STUDENT_NOTICES];
 
 /** An institution's lines of one kind, plain ordinary ones first. */
 const linesOf = (open: OpenMarket, id: string, kind: Kind): LineRef[] => {
@@ -59,12 +64,13 @@ const lookUps = (applicant: Applicant) => {
 export const forecastFor = async (context: Context, profile: Profile, batch: Batch) => {
     const open = await loadMarket(context, profile, batch);
     const {market, sample} = open;
+    const province = PROVINCES[profile.province];
     const standing = standingIn(open, profile);
     const applicant = {open, position: positionOf(standing), subjects: profile.electives};
     /** Program and institution lines can end in different years. */
     const basisOf = (kind: Kind) => {
         const histories = tableOf(open, kind);
-        const notices = noticesFor({open, profile, standing, histories});
+        const notices = noticesFrom(NOTICES, {open, profile, province, standing, histories});
         return {standing, sample, yearsUsed: histories.years, notices};
     };
     return {

@@ -1,3 +1,4 @@
+import type {Notice, NoticeCode} from '@college-advisor/contract/chance';
 import {STAGES} from '@college-advisor/contract/line-traits';
 import {TIERS} from '@college-advisor/contract/enums';
 import {
@@ -45,6 +46,12 @@ const whatIf = ({open: {market}, standing, batch}: Forecast, results: Results): 
     });
 };
 
+const explainHitRates = (year: number): Notice => ({
+    code: 'hitRates' satisfies NoticeCode,
+    level: 'info',
+    message: `回测：只用更早的记录预测 ${year} 年，再与当年实际的投档线对照。它按实际位次计算，不含估分的偏差。`,
+});
+
 const stagesOf = ({open}: Forecast, {view}: PredictRequest) =>
     STAGES.filter(stage => tableOf(open, view).texts.includes(stage));
 
@@ -74,8 +81,10 @@ export const predict = async (
         return {total: results.total(group), items};
     };
     const measured = forecast.sample ? null : forecast.open.market.batches[batch].hitRates[view];
+    const {notices, ...basis} = forecast.basisOf(view);
     return {
-        ...forecast.basisOf(view),
+        ...basis,
+        notices: measured ? [...notices, explainHitRates(measured.year)] : notices,
         rank: forecast.standing.rank,
         limited: !caller.vip,
         sortedBy: results.sortedBy,

@@ -2,7 +2,12 @@ import type {Standing} from '@college-advisor/contract/chance';
 import {BATCH_NAMES} from '@college-advisor/contract/enums';
 import type {Profile} from '@college-advisor/contract/profile';
 import {PROVINCES} from '@college-advisor/contract/provinces';
-import {placeStudent, type RankReason} from '@college-advisor/core/prediction/placement';
+import {
+    placeStudent,
+    type Placement,
+    type RankReason,
+} from '@college-advisor/core/prediction/placement';
+import {rankAt} from '@college-advisor/core/prediction/score-table';
 import type {Position} from '@college-advisor/core/results/groups';
 import {Refusal} from '../refusal';
 import {tableOf} from './line-keys';
@@ -21,10 +26,21 @@ const askForRank = ({market}: OpenMarket, reason: RankReason): string => {
 };
 
 export const belowLineText = ({batch}: OpenMarket, {score, batchLine}: Standing): string =>
-    `${score} 分低于 ${batchLine?.year} 年${BATCH_NAMES[batch]}控制线（${batchLine?.score} 分）`;
+    `${score === null ? '这个位次' : `${score} 分`}低于 ${batchLine?.year} 年${BATCH_NAMES[batch]}控制线（${batchLine?.score} 分）`;
+
+/** Goes by the score or, where only a rank was given, by the exam year's own table. */
+const missesLine = ({market, batch}: OpenMarket, placement: Placement, line: number): boolean => {
+    if (placement.score !== null) {
+        return placement.score < line;
+    }
+    const {table, examYear, province} = market;
+    const ownScale = batch === 'junior' && PROVINCES[province].separateJuniorScale;
+    const lastRank = table?.year === examYear && !ownScale ? rankAt(table, line) : null;
+    return placement.kind === 'ranked' && placement.rank > (lastRank ?? Infinity);
+};
 
 /** Whether a rank would be of use: in Tibet hardly any line has one. */
-export const goesByRank = (open: OpenMarket): boolean => {
+const goesByRank = (open: OpenMarket): boolean => {
     const {averageRank, count} = tableOf(open, 'institutions');
     return averageRank.reduce((ranked, rank) => ranked + Math.sign(rank), 0) > count / 2;
 };
@@ -46,7 +62,7 @@ export const standingIn = (open: OpenMarket, profile: Profile): Standing => {
         belowBatchLine:
             profile.scoreMode === 'real' &&
             batchLine?.year === market.examYear &&
-            (placement.score ?? Infinity) < batchLine.score,
+            missesLine(open, placement, batchLine.score),
     };
     if (placement.kind === 'needsRank' && (placement.reason === 'noScore' || goesByRank(open))) {
         const barred = standing.belowBatchLine
