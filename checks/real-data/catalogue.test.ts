@@ -51,7 +51,8 @@ describe('institutions', () => {
     it("filters by the line that the institution's own page shows", async () => {
         const rows = await wholeList('/institutions?minScore=600&maxScore=620');
         expect(rows.length).toBeGreaterThan(10);
-        for (const {id, line} of rows) {
+        for (const {id} of rows) {
+            const [line] = (await get(`/institutions/lines?ids=${id}`)).items;
             const trend = await get(`/score-trend?province=41&track=physics&institutionId=${id}`);
             expect(trend.years.at(-1)).toMatchObject({year: line.year, minScore: line.minScore});
             expect(Math.abs(line.minScore - 610)).toBeLessThanOrEqual(10);

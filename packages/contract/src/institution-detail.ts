@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {listOf} from './inputs';
-import {searchRowSchema} from './institution-search';
+import {latestLineSchema} from './institution-search';
 import {institutionSummarySchema} from './institution-traits';
 import {institutionProgramsSchema} from './offerings';
 import {institutionRatingsSchema} from './ratings';
@@ -58,6 +58,6 @@ export type InstitutionDetail = z.infer<typeof institutionDetailSchema>;
 
 /** In the order that they were saved. */
 export const comparisonSchema = listOf(
-    institutionDetailSchema.extend({line: searchRowSchema.shape.line}),
+    institutionDetailSchema.extend({line: latestLineSchema.nullable()}),
 ).extend({sample: z.boolean()});
 export type Comparison = z.infer<typeof comparisonSchema>;

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {cutOffSchema} from './chance';
-import {keywordSchema, listOf, manyOf, pagingSchema} from './inputs';
+import {idSchema, keywordSchema, listOf, manyOf, pagingSchema} from './inputs';
 import {institutionFiltersSchema, institutionSummarySchema} from './institution-traits';
 import {provinceSchema} from './provinces';
 
@@ -46,14 +46,19 @@ export const institutionRowSchema = institutionSummarySchema.extend({
 });
 export type InstitutionRow = z.infer<typeof institutionRowSchema>;
 
-export const searchRowSchema = institutionRowSchema.extend({
-    /** The latest ordinary line in the caller's province and track; `derived` as in a score trend. */
-    line: cutOffSchema.extend({derived: z.boolean()}).nullable(),
-});
-export type SearchRow = z.infer<typeof searchRowSchema>;
-
-export const institutionListSchema = listOf(searchRowSchema).extend({sample: z.boolean()});
+export const institutionListSchema = listOf(institutionRowSchema);
 export type InstitutionList = z.infer<typeof institutionListSchema>;
+
+/** The latest ordinary line in the caller's province and track; `derived` as in a score trend. */
+export const latestLineSchema = cutOffSchema.extend({derived: z.boolean()});
+export type LatestLine = z.infer<typeof latestLineSchema>;
+
+export const latestLinesQuerySchema = z.object({ids: manyOf(idSchema)});
+/** An institution without a line is left out. */
+export const latestLinesSchema = listOf(
+    latestLineSchema.extend({institutionId: z.string()}),
+).extend({sample: z.boolean()});
+export type LatestLines = z.infer<typeof latestLinesSchema>;
 
 export const citiesQuerySchema = z.object({provinces: manyOf(provinceSchema).optional()});
 export const cityListSchema = listOf(z.object({province: provinceSchema, city: z.string()}));

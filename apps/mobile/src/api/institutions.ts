@@ -5,6 +5,8 @@ import {
 import {
     filterOptionsSchema,
     institutionListSchema,
+    latestLinesSchema,
+    type LatestLines,
     type FilterOptions,
     type InstitutionList,
     type InstitutionSearch,
@@ -13,27 +15,35 @@ import {api, BY_PAGE} from './base-api';
 
 export type SearchFilters = Omit<InstitutionSearch, 'page' | 'pageSize'>;
 
-export const {useInstitutionsInfiniteQuery, useInstitutionQuery, useFilterOptionsQuery} =
-    api.injectEndpoints({
-        endpoints: build => ({
-            institutions: build.infiniteQuery<InstitutionList, SearchFilters, number>({
-                infiniteQueryOptions: BY_PAGE,
-                query: ({queryArg, pageParam}) => ({
-                    url: '/institutions',
-                    params: {...queryArg, page: pageParam},
-                    schema: institutionListSchema,
-                }),
-                providesTags: ['Profile'],
+export const {
+    useInstitutionsInfiniteQuery,
+    useLatestLinesQuery,
+    useInstitutionQuery,
+    useFilterOptionsQuery,
+} = api.injectEndpoints({
+    endpoints: build => ({
+        institutions: build.infiniteQuery<InstitutionList, SearchFilters, number>({
+            infiniteQueryOptions: BY_PAGE,
+            query: ({queryArg, pageParam}) => ({
+                url: '/institutions',
+                params: {...queryArg, page: pageParam},
+                schema: institutionListSchema,
             }),
-            institution: build.query<InstitutionDetail, string>({
-                query: id => ({
-                    url: `/institutions/${encodeURIComponent(id)}`,
-                    schema: institutionDetailSchema,
-                    offline: true,
-                }),
-            }),
-            filterOptions: build.query<FilterOptions, void>({
-                query: () => ({url: '/institutions/filter-options', schema: filterOptionsSchema}),
+            providesTags: ['Profile'],
+        }),
+        latestLines: build.query<LatestLines, string[]>({
+            query: ids => ({url: '/institutions/lines', params: {ids}, schema: latestLinesSchema}),
+            providesTags: ['Profile'],
+        }),
+        institution: build.query<InstitutionDetail, string>({
+            query: id => ({
+                url: `/institutions/${encodeURIComponent(id)}`,
+                schema: institutionDetailSchema,
+                offline: true,
             }),
         }),
-    });
+        filterOptions: build.query<FilterOptions, void>({
+            query: () => ({url: '/institutions/filter-options', schema: filterOptionsSchema}),
+        }),
+    }),
+});

@@ -99,10 +99,13 @@ describe('GET /institutions', () => {
         expect((await Promise.all(pages)).flat()).toEqual(await names({keyword: '云杉'}));
     });
 
-    it("gives each row its latest line in the student's province, or none", async () => {
-        const [known, unknown] = (await search({keyword: '云杉理工'})).body.items;
-        expect(known.line).toMatchObject({year: 2025, minScore: 650, minRank: 3000});
-        expect(unknown.line).toBeNull();
+    it("gives the latest line in the student's province to those that have one", async () => {
+        const {body} = await user.get(
+            `/institutions/lines?ids=${id.云杉理工大学}&ids=${id.云杉学院}&ids=nowhere`,
+        );
+        expect(body.items).toMatchObject([
+            {institutionId: id.云杉理工大学, year: 2025, minScore: 650, minRank: 3000},
+        ]);
     });
 
     it('needs a profile for a score range, and for nothing else', async () => {

@@ -9,9 +9,12 @@ import {
     filterOptionsSchema,
     institutionListSchema,
     institutionSearchSchema,
+    latestLinesQuerySchema,
+    latestLinesSchema,
 } from '@college-advisor/contract/institution-search';
 import {readComparison, readInstitution} from '../services/institutions/detail';
 import {listCities, loadFilterOptions} from '../services/institutions/filter-options';
+import {readLatestLines} from '../services/institutions/latest-lines';
 import {searchInstitutions} from '../services/institutions/search';
 import type {Routes} from './api';
 
@@ -20,6 +23,11 @@ export const institutionRoutes: Routes = (api, context) => {
         '/institutions',
         {schema: {querystring: institutionSearchSchema, response: {200: institutionListSchema}}},
         ({caller, query}) => searchInstitutions(context, caller, query),
+    );
+    api.get(
+        '/institutions/lines',
+        {schema: {querystring: latestLinesQuerySchema, response: {200: latestLinesSchema}}},
+        ({caller, query}) => readLatestLines(context, caller, query.ids),
     );
     api.get(
         '/institutions/cities',

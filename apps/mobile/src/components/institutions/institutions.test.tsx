@@ -47,9 +47,11 @@ test('a score range is checked, then applied', async () => {
     expect(await screen.findByText('最高分不能低于最低分')).toBeOnTheScreen();
     await typeInto('最高分', '620分');
     await press('确定');
-    await screen.findByText(/共 \d+ 所 · 600–620 分/);
+    await screen.findByText(/共 \d+ 所 · 600–620 分 · 右侧为河南物理类最低分/);
     expect(rows().length).toBeGreaterThan(0);
-    rows().forEach(row => expect(within(row).getByText(/^(6[01]\d|620)$/)).toBeOnTheScreen());
+    for (const row of rows()) {
+        expect(await within(row).findByText(/^(6[01]\d|620)$/)).toBeOnTheScreen();
+    }
 });
 
 test('acceptance 3: a fourth institution is refused, and three are favorites', async () => {

@@ -1,5 +1,5 @@
 import {TRACK_NAMES} from '@college-advisor/contract/enums';
-import type {SearchRow} from '@college-advisor/contract/institution-search';
+import type {LatestLine} from '@college-advisor/contract/institution-search';
 import type {Profile} from '@college-advisor/contract/profile';
 import {PROVINCES} from '@college-advisor/contract/provinces';
 
@@ -8,5 +8,5 @@ export const cohortName = ({province, track}: Profile): string =>
     PROVINCES[province].name + (track === 'comprehensive' ? '' : TRACK_NAMES[track]);
 
 /** A line's year, and whether it was worked out from programs' lines. */
-export const lineCaption = ({year, derived}: NonNullable<SearchRow['line']>): string =>
+export const lineCaption = ({year, derived}: LatestLine): string =>
     derived ? `${year} 推算` : `${year} 年`;

@@ -1,23 +1,26 @@
-import type {SearchRow} from '@college-advisor/contract/institution-search';
+import type {LatestLine, LatestLines} from '@college-advisor/contract/institution-search';
 import type {InstitutionSummary} from '@college-advisor/contract/institution-traits';
 import type {Profile} from '@college-advisor/contract/profile';
+import type {Caller} from '../accounts/caller';
+import {readProfile} from '../accounts/profile';
+import {loadCatalogue} from '../catalogue';
 import type {Context} from '../context';
 import {institutionTrend} from '../figures/score-trend';
 import {loadMarket, type OpenMarket} from '../prediction/markets';
 
-type Line = SearchRow['line'];
+const linesByMarket = new WeakMap<OpenMarket, Map<string, LatestLine | null>>();
 
-const linesByMarket = new WeakMap<OpenMarket, Map<string, Line>>();
-
-const latestLine = (open: OpenMarket, id: string): Line => {
-    const known = linesByMarket.get(open) ?? new Map<string, Line>();
+const linesOf = (open: OpenMarket) => {
+    const known = linesByMarket.get(open) ?? new Map<string, LatestLine | null>();
     linesByMarket.set(open, known);
-    if (!known.has(id)) {
-        const {years, derived} = institutionTrend(open, id);
-        const latest = years.at(-1);
-        known.set(id, latest ? {...latest, derived} : null);
-    }
-    return known.get(id) ?? null;
+    return (id: string): LatestLine | null => {
+        if (!known.has(id)) {
+            const {years, derived} = institutionTrend(open, id);
+            const latest = years.at(-1);
+            known.set(id, latest ? {derived, ...latest} : null);
+        }
+        return known.get(id) ?? null;
+    };
 };
 
 /** The last point of each institution's score chart, in the batch of its own level. */
@@ -25,11 +28,29 @@ export const loadLatestLines = async (context: Context, profile: Profile | null)
     if (!profile) {
         return {sample: false, lineOf: () => null};
     }
-    const bachelor = await loadMarket(context, profile, 'bachelor');
-    const junior = await loadMarket(context, profile, 'junior');
-    return {
-        sample: bachelor.sample,
-        lineOf: ({id, level}: InstitutionSummary) =>
-            latestLine(level === 'junior' ? junior : bachelor, id),
+    const open = await loadMarket(context, profile, 'bachelor');
+    const lines = {
+        bachelor: linesOf(open),
+        junior: linesOf(await loadMarket(context, profile, 'junior')),
     };
+    return {
+        sample: open.sample,
+        lineOf: ({id, level}: InstitutionSummary) => lines[level ?? 'bachelor'](id),
+    };
+};
+
+/** Apart from the search, which then need not wait while a province's figures are being built. */
+export const readLatestLines = async (
+    context: Context,
+    {userId}: Caller,
+    ids: string[],
+): Promise<LatestLines> => {
+    const {institutions} = await loadCatalogue(context);
+    const {sample, lineOf} = await loadLatestLines(context, await readProfile(context, userId));
+    const items = ids.flatMap(institutionId => {
+        const summary = institutions.get(institutionId)?.summary;
+        const line = summary && lineOf(summary);
+        return line ? [{institutionId, ...line}] : [];
+    });
+    return {items, total: items.length, sample};
 };

@@ -5,7 +5,7 @@ import type {
 } from '@college-advisor/contract/institution-search';
 import {foldForSearch, keywordMatcher} from '@college-advisor/core/institution-filter';
 import type {Caller} from '../accounts/caller';
-import {readProfile, requireProfile} from '../accounts/profile';
+import {requireProfile} from '../accounts/profile';
 import type {Context} from '../context';
 import {loadDirectory, type DirectoryEntry} from './directory';
 import {loadLatestLines} from './latest-lines';
@@ -32,34 +32,35 @@ const reasonsFor = (entry: DirectoryEntry, {keyword, alumnus}: InstitutionSearch
         .map(name => `校友 ${name}`),
 ];
 
+const scoreMatcher = async (
+    context: Context,
+    caller: Caller,
+    {minScore, maxScore}: InstitutionSearch,
+) => {
+    if (minScore === undefined && maxScore === undefined) {
+        return undefined;
+    }
+    const {lineOf} = await loadLatestLines(context, await requireProfile(context, caller));
+    return ({summary}: DirectoryEntry): boolean => {
+        const score = lineOf(summary)?.minScore ?? null;
+        return score !== null && score >= (minScore ?? 0) && score <= (maxScore ?? Infinity);
+    };
+};
+
 export const searchInstitutions = async (
     context: Context,
     caller: Caller,
     query: InstitutionSearch,
 ): Promise<InstitutionList> => {
-    const {minScore = 0, maxScore = Infinity} = query;
-    const byScore = query.minScore !== undefined || query.maxScore !== undefined;
-    const profile = await (byScore
-        ? requireProfile(context, caller)
-        : readProfile(context, caller.userId));
-    const lines = await loadLatestLines(context, profile);
-    const inRange = ({summary}: DirectoryEntry) => {
-        const score = lines.lineOf(summary)?.minScore ?? null;
-        return score !== null && score >= minScore && score <= maxScore;
-    };
-    // Real tables hold over a thousand misprinted names, which plain browsing leaves out.
-    const asked = Boolean(query.keyword) || byScore;
+    const inScoreRange = await scoreMatcher(context, caller, query);
+    // Real tables hold many misprinted names. Only a keyword or a line in the range brings one up.
+    const listable = ({unverified}: DirectoryEntry) => !unverified || Boolean(query.keyword);
     const found = findInstitutions((await loadDirectory(context)).values(), query)
-        .filter(entry => (asked || !entry.unverified) && (!byScore || inRange(entry)))
+        .filter(inScoreRange ?? listable)
         .filter(extraMatcher(query));
     const {items, total} = pageOf(found, query);
     return {
-        items: items.map(entry => ({
-            ...entry.summary,
-            reasons: reasonsFor(entry, query),
-            line: lines.lineOf(entry.summary),
-        })),
+        items: items.map(entry => ({...entry.summary, reasons: reasonsFor(entry, query)})),
         total,
-        sample: lines.sample,
     };
 };

@@ -16,6 +16,7 @@ import {extraWords} from './extra-words';
 import {FilterBar} from './FilterBar';
 import {SearchResultRow} from './SearchResultRow';
 import {Shortcuts} from './Shortcuts';
+import {usePageLines} from './use-page-lines';
 
 export const InstitutionsScreen = () => {
     const cohort = cohortName(useProfile());
@@ -26,7 +27,9 @@ export const InstitutionsScreen = () => {
     const words = [...filterWords(filters), ...extraWords(extra)];
     const searching = keyword !== '' || words.length > 0 || refine !== '';
     const query = useInstitutionsInfiniteQuery({...filters, ...extra, keyword, refine});
-    const found = query.currentData?.pages[0];
+    const pages = query.currentData?.pages ?? [];
+    const [found] = pages;
+    const lines = usePageLines(found);
 
     const clearFilters = () => {
         setFilters({});
@@ -49,11 +52,11 @@ export const InstitutionsScreen = () => {
             ) : (
                 <Shortcuts />
             )}
-            <SampleNotice sample={found?.sample} />
+            <SampleNotice sample={lines?.sample} />
             <ResultCount
                 count={found && `共 ${formatNumber(found.total)} 所`}
                 words={found?.total === 0 ? [] : words}
-                note={found?.items.some(({line}) => line) ? `右侧为${cohort}最低分` : undefined}
+                note={lines?.total ? `右侧为${cohort}最低分` : undefined}
                 onClear={clearFilters}
             />
         </>
@@ -82,7 +85,12 @@ export const InstitutionsScreen = () => {
                 query={query}
                 header={header}
                 keyOf={row => row.id}
-                renderItem={row => <SearchResultRow row={row} />}
+                renderItem={row => (
+                    <SearchResultRow
+                        row={row}
+                        page={pages.find(({items}) => items.includes(row))}
+                    />
+                )}
                 empty={
                     <EmptyState
                         title="没有符合条件的院校"

@@ -1,14 +1,19 @@
-import type {SearchRow} from '@college-advisor/contract/institution-search';
+import type {
+    InstitutionList,
+    InstitutionRow as Row,
+} from '@college-advisor/contract/institution-search';
 import {REGIONS} from '@college-advisor/contract/institution-traits';
 import {useAppNavigation} from '../../../app/hooks';
 import {describeInstitution, joinDetails} from '../../../utils/format';
 import {InstitutionRow} from '../../shared/InstitutionRow';
 import {Text} from '../../shared/Text';
 import {lineCaption} from '../line-text';
+import {usePageLines} from './use-page-lines';
 
-export const SearchResultRow = ({row}: {row: SearchRow}) => {
+export const SearchResultRow = ({row, page}: {row: Row; page: InstitutionList | undefined}) => {
     const navigation = useAppNavigation();
-    const {line, reasons} = row;
+    const {id, reasons} = row;
+    const line = usePageLines(page)?.items.find(({institutionId}) => institutionId === id);
     return (
         <InstitutionRow
             testID="institution-row"
@@ -20,7 +25,7 @@ export const SearchResultRow = ({row}: {row: SearchRow}) => {
             figure={
                 line?.minScore ? {value: `${line.minScore}`, caption: lineCaption(line)} : undefined
             }
-            onPress={() => navigation.navigate('Institution', {id: row.id})}>
+            onPress={() => navigation.navigate('Institution', {id})}>
             {reasons.length > 0 && (
                 <Text variant="caption" color="accent">
                     {joinDetails(...reasons)}
