@@ -95,3 +95,18 @@ test('Shandong has no 调剂 switch, and a swipe reveals delete', async ({app, p
     await button(page, '删除第 1 志愿').click();
     await expect(page.getByTestId('draft-slot-1')).toContainText('法学');
 });
+
+test('a prediction row goes onto the list with one tap, and only once', async ({app, page}) => {
+    await app.server.run('lists', 'writeListFigures');
+    await app.open({...EDITOR, screen: 'Planner'});
+    await button(page, '将保底大学加入志愿表').click();
+    await expect(app.text('已加入本科批志愿表，第 1 志愿')).toBeVisible();
+    await button(page, '保底大学已在志愿表').click();
+    await expect(app.text('已经在志愿表里了，是第 1 志愿')).toBeVisible();
+
+    await app.navigate('EvaluationEditor');
+    await expect(page.getByTestId('draft-slot-1')).toContainText('保底大学');
+    await page.getByTestId('draft-slot-1').getByText('保底大学').click();
+    await expect(page.getByRole('checkbox', {name: '法学'})).toBeVisible();
+    await app.expectAccessible();
+});

@@ -24,7 +24,7 @@ const oddsSchema = z.object({
     label: z.string().nullable(),
 });
 
-export const namedProgramSchema = z.object({code: z.string(), name: z.string()});
+const namedProgramSchema = z.object({code: z.string(), name: z.string()});
 export type NamedProgram = z.infer<typeof namedProgramSchema>;
 
 const programTermsSchema = namedProgramSchema.extend({
@@ -39,7 +39,6 @@ const programReportSchema = oddsSchema.extend({
     ...programTermsSchema.shape,
     eligibility: eligibilitySchema,
 });
-export type ProgramReport = z.infer<typeof programReportSchema>;
 
 const slotReportSchema = oddsSchema.extend({
     institutionId: z.string(),

@@ -67,6 +67,11 @@ describe('the figures of a list', () => {
         expect(codesOf(off)).toContain('rejectionRisk');
     });
 
+    it.each(['102', '１０２', '第 0102 组'])('finds a group typed as %s', async groupCode => {
+        const {body} = await evaluate([slot('分组大学', [], {groupCode})]);
+        expect(body.slots[0]).toMatchObject({basis: 'group', groupCode: '102', tier: 'unlikely'});
+    });
+
     it('counts two slots that borrow one line as one try', async () => {
         const {body} = await evaluate([
             slot('半1大学', [], {groupCode: '201'}),

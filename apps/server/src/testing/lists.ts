@@ -3,7 +3,7 @@ import {SPREAD} from '@college-advisor/core/prediction/formula';
 import {writeFigures, type MadeUpFigures, type MadeUpLine} from './figures';
 import type {TestServer} from './test-server';
 
-export const LIST_RANK = 12_000;
+const LIST_RANK = 12_000;
 
 /** The cut-off that a student at `LIST_RANK` clears with this probability. */
 export const cutOffFor = (probability: number): number =>

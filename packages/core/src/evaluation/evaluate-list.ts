@@ -13,7 +13,7 @@ interface ListSetting extends Omit<ListFacts, 'slots' | 'missChance'> {
     barred: boolean;
 }
 
-export type ListVerdict = Pick<
+type ListVerdict = Pick<
     Evaluation,
     | 'overall'
     | 'backtestedOverall'

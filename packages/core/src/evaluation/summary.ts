@@ -3,9 +3,12 @@ import {nameSlots, type ListFacts} from './advice/rule';
 
 type Summary = Pick<Evaluation, 'verdict' | 'headline' | 'summary'>;
 
-const likeliestLanding = ({slots}: ListFacts): string => {
+/** Silent when missing the batch is likelier than any one slot. */
+const likeliestLanding = ({slots, missChance}: ListFacts): string => {
     const [top] = [...slots].sort((a, b) => (b.landingChance ?? 0) - (a.landingChance ?? 0));
-    return top?.landingChance ? `各志愿中，最可能投进${nameSlots([top])}。` : '';
+    return top && slots.length > 1 && (top.landingChance ?? 0) > (missChance ?? 1)
+        ? `最可能投进${nameSlots([top])}。`
+        : '';
 };
 
 /** Leads with the most serious advice, and reassures only when there is none to worry about. */

@@ -16,7 +16,7 @@ interface Props {
 
 const describeGroup = ({code, label, eligibility, probability}: SlotOption): string =>
     joinDetails(
-        code,
+        `${code} 组`,
         label,
         ELIGIBILITY_WARNINGS[eligibility] ?? (probability !== null && chanceText(probability)),
     );
@@ -28,10 +28,7 @@ export const GroupField = ({groups, field}: Props) => (
             label="专业组（选填）"
             placeholder="招生计划上的组号"
             maxLength={20}
-            hint={
-                groups[0] &&
-                `下面是 ${groups[0].lastYear} 年的组号。组号每年重编，请对照今年的招生计划。`
-            }
+            hint={groups[0] && `下面是 ${groups[0].lastYear} 年的组号，每年重编，请对照今年的计划`}
             {...field}
         />
         {groups.length > 0 && (

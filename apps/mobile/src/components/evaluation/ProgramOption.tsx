@@ -9,7 +9,7 @@ import {Text} from '../shared/Text';
 import {Touchable} from '../shared/Touchable';
 import {chanceText, ELIGIBILITY_WARNINGS} from './wording';
 
-export type ProgramChoice = SlotOptions['programs'][number];
+type ProgramChoice = SlotOptions['programs'][number];
 
 interface Props {
     program: ProgramChoice;

@@ -2,7 +2,6 @@ import type {Evaluation} from '@college-advisor/contract/evaluation-report';
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, spacing, tones} from '../../config/theme';
-import {joinDetails} from '../../utils/format';
 import {Card} from '../shared/Card';
 import {Icon} from '../shared/Icon';
 import {SampleNotice} from '../shared/Notice';
@@ -67,7 +66,7 @@ export const VerdictCard = ({report, children}: PropsWithChildren<{report: Evalu
         <Card>
             <SampleNotice sample={report.sample} />
             <Text variant="caption" color="secondary">
-                {joinDetails(describeCohort(report), describeStanding(report.student))}
+                {`${describeCohort(report)}\n${describeStanding(report.student)}`}
             </Text>
             <View style={styles.headline}>
                 <Icon

@@ -3,6 +3,7 @@ import {STAGE_NAMES, type Stage} from '@college-advisor/contract/line-traits';
 import type {ResultView} from '@college-advisor/contract/prediction';
 import {PROVINCES, type FilingRule} from '@college-advisor/contract/provinces';
 import {scoreSlot, type ScoredSlot} from '@college-advisor/core/evaluation/score-slot';
+import {foldForSearch} from '@college-advisor/core/institution-filter';
 import {KINDS} from '@college-advisor/core/prediction/cut';
 import type {Catalogue} from '../catalogue';
 import type {Forecast} from '../prediction/forecast';
@@ -30,13 +31,32 @@ const refuseIfAny = (problems: Problem[]): void => {
     }
 };
 
-/** A draft or a saved report can hold a program's code from before the catalogue listed it. */
-const withCurrentCodes = (forecast: Forecast, input: SlotInput): SlotInput => ({
-    ...input,
-    programCodes: input.programCodes.map(
-        code => forecast.line(input.institutionId, code)?.programCode ?? code,
-    ),
-});
+/** 8, ０８ and 第08组 are one group. */
+const foldGroupCode = (code = ''): string =>
+    foldForSearch(code)
+        .replace(/\s|第|专业组|组/gu, '')
+        .replace(/^0+(?=.)/u, '');
+
+/**
+ * Spells a slot's codes as the figures do today. A group's is typed by hand, and a draft can hold a
+ * program's from before the catalogue listed it.
+ */
+const withCurrentCodes = (forecast: Forecast, input: SlotInput): SlotInput => {
+    const {institutionId, groupCode: typed, programCodes} = input;
+    const groups = typed
+        ? forecast.chancesAt(institutionId, 'groups').map(group => group.groupCode)
+        : [];
+    return {
+        ...input,
+        groupCode:
+            typed && !groups.includes(typed)
+                ? (groups.find(code => foldGroupCode(code) === foldGroupCode(typed)) ?? typed)
+                : typed,
+        programCodes: programCodes.map(
+            code => forecast.line(institutionId, code)?.programCode ?? code,
+        ),
+    };
+};
 
 /** The stages that a slot could be filed in; empty where the figures name none. */
 const stagesOf = (forecast: Forecast, {institutionId, programCodes}: SlotInput): Stage[] => {

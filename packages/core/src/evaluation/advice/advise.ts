@@ -3,6 +3,7 @@ import {belowBatchLine} from './batch-line';
 import {ineligibleElectives, likelyElectiveMismatch} from './electives';
 import {
     exactRankNeeded,
+    groupRenumbered,
     institutionLineOnly,
     noHistory,
     staleHistory,
@@ -27,6 +28,7 @@ const RULES: Rule[] = [
     programRestriction,
     outOfOrder,
     institutionLineOnly,
+    groupRenumbered,
     reassignmentScope,
     specialAdmission,
     suspectLine,

@@ -21,7 +21,7 @@ export const noHistory: Rule = ({slots}) =>
             code: 'noHistory',
             severity: 'warning',
             title: '有志愿算不出概率',
-            message: `${names}在本省这一批次没有可用的往年位次，概率未知，没有计入整体概率。请先确认它今年是否在本省招生。`,
+            message: `${names}在本省这一批次缺少可以比较的位次，概率未知，没有计入整体概率。请先确认今年是否在本省招生。`,
         }),
     );
 
@@ -55,6 +55,17 @@ export const volatileHistory: Rule = ({slots}) =>
             severity: 'info',
             title: '分数线忽高忽低',
             message: `${names}往年的录取位次起伏很大（大小年），今年可能明显偏离估计。`,
+        }),
+    );
+
+export const groupRenumbered: Rule = ({slots}) =>
+    findingFor(
+        slots.filter(({status, basis}) => status === 'scored' && basis === 'group'),
+        names => ({
+            code: 'groupRenumbered',
+            severity: 'info',
+            title: '请核对专业组号',
+            message: `${names}按往年同号的专业组估算。组号每年重编，请确认今年这个组里还是同样的专业。`,
         }),
     );
 

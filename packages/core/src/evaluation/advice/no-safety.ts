@@ -48,7 +48,9 @@ export const noSafety: Rule = list => {
             code: 'noSafety',
             severity: serious ? 'danger' : 'warning',
             risk: missChance,
-            title: serious ? `滑档风险约 ${miss}，没有保底` : '没有真正的保底志愿',
+            title: serious
+                ? `滑档风险${miss.startsWith('>') ? '' : '约'} ${miss}，没有保底`
+                : '没有真正的保底志愿',
             message: lead + whyNotSafe(safest, safest.probability),
             positions: [safest.position],
             fix: addSafety(list),

@@ -4,7 +4,7 @@ import type {FilingRule} from '@college-advisor/contract/provinces';
 import type {ScoredSlot} from '../score-slot';
 
 /** Clients and saved reports depend on these: add codes, but never rename or reuse one. */
-export type AdviceCode =
+type AdviceCode =
     | 'belowBatchLine'
     | 'noSafety'
     | 'rejectionRisk'
@@ -22,6 +22,7 @@ export type AdviceCode =
     | 'staleHistory'
     | 'volatileHistory'
     | 'groupUnknown'
+    | 'groupRenumbered'
     | 'programMissing';
 
 export interface PlacedSlot extends ScoredSlot {
