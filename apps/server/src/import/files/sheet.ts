@@ -15,7 +15,7 @@ export interface Sheet {
 }
 
 export const HEAD_ROWS = 40;
-export const CHUNK_ROWS = 400;
+export const CHUNK_ROWS = 200;
 
 export const holdsText = (cells: readonly string[]): boolean =>
     cells.some(cell => cell.trim() !== '');

@@ -1,5 +1,5 @@
 import {read, type CellObject, type WorkSheet} from '@e965/xlsx';
-import {unzipSync} from 'fflate';
+import {unzipSync, zipSync} from 'fflate';
 import {Problem} from '../problem';
 import {checkSize, LIMITS} from './limits';
 import {HEAD_ROWS, holdsText, type Sheet, type SheetRow} from './sheet';
@@ -30,24 +30,29 @@ const rowsOf = (sheet: WorkSheet): SheetRow[] => {
         .filter(row => holdsText(row.cells));
 };
 
-const checkUnpackedSize = (zip: Buffer): void => {
+/** Unpacks no more than the archive declares, so one that understates its size gains nothing. */
+const unpacked = (zip: Buffer): Buffer => {
     let total = 0;
-    unzipSync(zip, {
+    const files = unzipSync(zip, {
         filter: ({originalSize}) => {
             checkSize((total += originalSize), LIMITS.unpackedWorkbookBytes, 'its unpacked size');
-            return false;
+            return true;
         },
     });
+    return Buffer.from(zipSync(files, {level: 0}).buffer);
 };
 
 const readWorkbook = (content: Buffer | string) => {
     const isText = typeof content === 'string';
     try {
-        if (!isText && content.toString('latin1', 0, 2) === 'PK') {
-            checkUnpackedSize(content);
-        }
-        const type = isText ? 'string' : 'buffer';
-        return read(content, {type, raw: isText, dense: true, cellDates: true, cellText: false});
+        const isZip = !isText && content.toString('latin1', 0, 2) === 'PK';
+        return read(isZip ? unpacked(content) : content, {
+            type: isText ? 'string' : 'buffer',
+            raw: isText,
+            dense: true,
+            cellDates: true,
+            cellText: false,
+        });
     } catch (error) {
         const cause = (error as Error).message;
         throw error instanceof Problem

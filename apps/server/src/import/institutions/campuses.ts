@@ -21,6 +21,9 @@ const CAMPUS_CITIES: Record<string, ProvinceCode> = {
 /** These belong to the university that awards the degree. Grades and rankings measure the seat. */
 const SHARED_BADGES = ['985', '211', 'doubleFirstClass', 'ministryRun', 'centralMinistry'];
 
+/** A longer place that is no known city is a misreading, and is reported as an unmatched name. */
+const LONGEST_DISTRICT = 3;
+
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 const regionNames = new Intl.DisplayNames('zh', {type: 'region', fallback: 'none'});
 const COUNTRIES = new Set(LETTERS.flatMap(a => LETTERS.map(b => regionNames.of(a + b))));
@@ -88,6 +91,11 @@ export class Campuses {
     private create(parent: Institution, name: string, place: string): Institution {
         const {id: parentId, level, type, ownership, authority} = parent;
         const existing = this.directory.withCurrentName(name);
+        const isPlausible =
+            place.length <= LONGEST_DISTRICT || this.cities.has(place) || COUNTRIES.has(place);
+        if (!existing && (!isPlausible || isUnmatched(parent))) {
+            return this.directory.create(name);
+        }
         if (existing || COUNTRIES.has(place)) {
             return existing ?? this.directory.create(name, {parentId, level, type});
         }

@@ -39,7 +39,7 @@ const lineOf = (row: Row, slice: Slice, {matcher, directory}: Session) => {
         group?.admissionType,
     ].filter(Boolean);
     const {minScore, avgScore, minRank} = figuresOf(row, slice);
-    const line = {
+    return {
         province: slice.province,
         year: slice.year,
         track: slice.track,
@@ -62,7 +62,6 @@ const lineOf = (row: Row, slice: Slice, {matcher, directory}: Session) => {
         avgScore,
         minRank,
     };
-    return {line, institution};
 };
 
 export const admissionLines: TableKind = {
@@ -101,7 +100,7 @@ export const admissionLines: TableKind = {
     repeatsWith: ['institution', 'year'],
     sections: ['year', 'track', 'batch'],
     open: async session => {
-        const withKey = await lineKeyMaker(session.db);
+        const withKey = await lineKeyMaker(session.db, session.directory);
         const ranks = new RankCheck(session);
         return {
             read: row => {
@@ -109,9 +108,9 @@ export const admissionLines: TableKind = {
                 if (!slice) {
                     return;
                 }
-                const {line, institution} = lineOf(row, slice, session);
+                const line = lineOf(row, slice, session);
                 if (line.minScore ?? line.minRank ?? line.avgScore) {
-                    session.add('admissionLines', withKey(line, institution));
+                    session.add('admissionLines', withKey(line));
                     ranks.add(row, line);
                 } else {
                     session.notes.tally('with no exact score or rank passed over', () =>

@@ -1,15 +1,15 @@
 import {hash} from 'node:crypto';
-import type {Batch} from '@college-advisor/contract/enums';
-import {groupBy} from '@college-advisor/core/collections';
+
 import {readAdmissionType} from '@college-advisor/core/names/admission-type';
 import {batchOf, readBatch} from '@college-advisor/core/names/batch';
+import {levelReader} from '@college-advisor/core/names/line-level';
 import {memoise} from '@college-advisor/core/names/memoise';
 import {readProgramName} from '@college-advisor/core/names/program';
 import type {Database} from '../../repositories/database';
 import type {DataRow} from '../../repositories/imports/data-tables';
 import {storedRows} from '../../repositories/imports/lookups';
 import {squeezed} from '../cells/text';
-import type {Institution} from '../institutions/directory';
+import type {Directory} from '../institutions/directory';
 
 const digest = memoise(text => hash('sha1', text, 'base64url').slice(0, 10));
 
@@ -23,19 +23,13 @@ const batchPartOf = memoise(name => {
  * Gives a line the key that another source's copy of it would get: the batch that it is predicted
  * in, its program (or else its group) and its admission type, however each is spelled.
  */
-export const lineKeyMaker = async (db: Database) => {
-    const programs = groupBy(await storedRows(db, 'programs'), ({name}) => name);
-    const levelOf = (base: string, institution: Institution): Batch => {
-        const levels = new Set(programs.get(base)?.map(({level}) => level === 'junior'));
-        const isJunior = levels.size === 1 ? levels.has(true) : institution.level === 'junior';
-        return isJunior ? 'junior' : 'bachelor';
-    };
-    return (line: DataRow<'admissionLines'>, institution: Institution) => {
+export const lineKeyMaker = async (db: Database, directory: Directory) => {
+    const programs = await storedRows(db, 'programs');
+    const institutions = directory.all().map(({id, level = null}) => ({id, level}));
+    const levelOf = levelReader({programs, institutions});
+    return (line: DataRow<'admissionLines'>) => {
         const program = line.programName ? readProgramName(line.programName) : null;
-        const reading = readBatch(line.batchName);
-        const offered =
-            reading.level === 'mixed' ? levelOf(program?.base ?? '', institution) : 'bachelor';
-        const batch = batchOf(reading, offered) ?? squeezed(line.batchName);
+        const batch = batchOf(readBatch(line.batchName), levelOf(line)) ?? squeezed(line.batchName);
         const unit = program?.key ?? `#${line.groupCode?.replace(/^0+/u, '') ?? ''}`;
         line.lineKey = digest(`${batch}|${unit}|${readAdmissionType(line).label ?? ''}`);
         line.batchPart = batchPartOf(line.batchName);

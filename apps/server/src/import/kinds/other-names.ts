@@ -49,8 +49,8 @@ export const aliases: TableKind = {
             }
             const target = targetOf(row, name, session);
             const holder = session.directory.withCurrentName(alias);
-            if (holder?.moeCode && holder !== target) {
-                row.fail('alias', `${alias} is an institution on the Ministry's list`);
+            if (holder?.province && !holder.parentId && holder !== target) {
+                row.fail('alias', `${alias} is a listed institution, so it cannot be an alias`);
             }
             session.directory.addName(alias, target, 'alias');
         },

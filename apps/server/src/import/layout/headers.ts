@@ -27,7 +27,7 @@ const headerOf = (index: number, parts: string[]): Header => {
     const group = parts.slice(0, -1).join(' ');
     const plain = foldHeader(text.normalize('NFKC').replace(/[([][^)\]]*[)\]]/gu, ''));
     const bare = plain.replace(YEAR_OR_TRACK, '');
-    const {year, track} = factsIn(`${group} ${text}`);
+    const {year, track} = factsIn(`${group}；${text}`);
     // A heading that is only a year or a track takes its meaning from the one above it.
     const last = bare ? bare.replace(/\d+$/u, '') : foldHeader(group).replace(YEAR_OR_TRACK, '');
     const spellings = [

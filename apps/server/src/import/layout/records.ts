@@ -18,6 +18,7 @@ export class RecordReader {
     private facts: Facts[];
     private readonly above: Facts[];
     private readonly headerEnd: number;
+    private readonly firstFigure: number;
 
     constructor(
         private readonly layout: Layout,
@@ -25,6 +26,10 @@ export class RecordReader {
         private readonly notes: Notes,
     ) {
         this.above = layout.blocks.map(() => ({}));
+        const figures = layout.columns.filter(
+            ({field}) => field === 'minScore' || field === 'minRank',
+        );
+        this.firstFigure = figures.length > 0 ? Math.min(...figures.map(({index}) => index)) : 0;
         this.headerEnd = layout.rows.at(-1)!.number;
         this.facts = layout.blocks.map(block => ({...layout.stated, ...flags, ...block.facts}));
     }
@@ -110,6 +115,12 @@ export class RecordReader {
     private checkWidth({number, cells}: SheetRow): void {
         const {sheet, headers} = this.layout;
         const last = cells.findLastIndex(cell => cell.trim());
+        if (sheet.name === null && cells.length <= this.firstFigure) {
+            const column = columnLetter(cells.length);
+            throw new Problem(
+                `row ${number}, column ${column}: the row is cut short before its figures`,
+            );
+        }
         if (sheet.name === null && last >= headers.length) {
             throw new Problem(
                 `row ${number}, column ${columnLetter(last)}: the row has more cells than the ` +

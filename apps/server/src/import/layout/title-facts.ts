@@ -27,8 +27,8 @@ export const isWorldRanking = (ranking: string): boolean =>
 const TRACK_WORDS: readonly (readonly [RegExp, Track])[] = [
     [/物理/u, 'physics'],
     [/历史(?!数据|分数|录取|记录)/u, 'history'],
-    [/理科|理工(?![大学])/u, 'science'],
-    [/文科|文史/u, 'arts'],
+    [/(?<![物地])理科|理工(?![大学])/u, 'science'],
+    [/(?<!语)文科|文史/u, 'arts'],
 ];
 
 /** A year that is no part of a date. */

@@ -14,7 +14,7 @@ export const columnList = (columns: readonly string[]): RawBuilder<unknown> =>
 export class Stage {
     count = 0;
     readonly name: string;
-    private fullStatement?: CompiledQuery;
+    private readonly statements = new Map<string, CompiledQuery>();
 
     private constructor(
         private readonly db: Database,
@@ -35,11 +35,17 @@ export class Stage {
     async add(rows: readonly object[]): Promise<void> {
         for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
             const part = rows.slice(start, start + ROWS_PER_STATEMENT) as LooseRow[];
+            // Binding values is most of the cost, and most columns of a real table are empty.
+            const columns = this.columns.filter(column =>
+                part.some(row => (row[column] ?? null) !== null),
+            );
             const parameters: unknown[] = [];
             for (const row of part) {
-                this.columns.forEach(column => parameters.push(row[column] ?? null));
+                for (const column of columns) {
+                    parameters.push(row[column] ?? null);
+                }
             }
-            await this.db.executeQuery({...this.statementFor(part.length), parameters});
+            await this.db.executeQuery({...this.statementFor(columns, part.length), parameters});
         }
         this.count += rows.length;
     }
@@ -56,13 +62,15 @@ export class Stage {
         await sql`drop table ${sql.id(this.name)}`.execute(this.db);
     }
 
-    /** Building a statement costs more than running it, so the usual one is built once. */
-    private statementFor(rows: number): CompiledQuery {
-        const compile = () => {
-            const row = sql`(${sql.join(this.columns.map(() => null))})`;
+    /** Building a statement costs more than running it, so each shape is built once. */
+    private statementFor(columns: string[], rows: number): CompiledQuery {
+        const shape = `${rows} ${columns}`;
+        if (!this.statements.has(shape)) {
+            const row = sql`(${sql.join(columns.map(() => null))})`;
             const values = sql.join(Array.from({length: rows}, () => row));
-            return sql`insert into ${sql.id(this.name)} values ${values}`.compile(this.db);
-        };
-        return rows === ROWS_PER_STATEMENT ? (this.fullStatement ??= compile()) : compile();
+            const insert = sql`insert into ${sql.id(this.name)} (${columnList(columns)}) values ${values}`;
+            this.statements.set(shape, insert.compile(this.db));
+        }
+        return this.statements.get(shape)!;
     }
 }
