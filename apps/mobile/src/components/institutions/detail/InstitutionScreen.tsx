@@ -8,7 +8,6 @@ import type {ScreenProps} from '../../../config/routes/root';
 import {radii, spacing} from '../../../config/theme';
 import {Pager} from '../../../platform/Pager';
 import {describeInstitution} from '../../../utils/format';
-import {AnalysisView} from '../../shared/analysis/AnalysisView';
 import {Card} from '../../shared/Card';
 import {PageState} from '../../shared/catalogue/PageState';
 import {Screen} from '../../shared/Screen';
@@ -17,14 +16,13 @@ import {Text} from '../../shared/Text';
 import {UnderlineTabs} from '../../shared/UnderlineTabs';
 import {useMemberships} from '../use-memberships';
 import {ActionBar} from './ActionBar';
+import {ChanceTab} from './ChanceTab';
 import {OverviewTab} from './OverviewTab';
 import {PhotosTab} from './PhotosTab';
 import {ProgramsTab} from './ProgramsTab';
 import {ScoresTab} from './ScoresTab';
 import {StrengthTab} from './StrengthTab';
-import type {PageProps, TabProps} from './TabPage';
-
-const ChanceTab = ({institution}: TabProps) => <AnalysisView institutionId={institution.id} />;
+import type {PageProps} from './TabPage';
 
 const TABS: {value: InstitutionTab; label: string; Page: ComponentType<PageProps>}[] = [
     {value: 'overview', label: '概况', Page: OverviewTab},
@@ -65,7 +63,7 @@ export const InstitutionScreen = ({route: {params}, navigation}: ScreenProps<'In
             footer={loaded && <ActionBar institution={loaded} canAdd={params.tab !== 'chance'} />}>
             <PageState query={query}>
                 {institution => (
-                    <View style={styles.body}>
+                    <View key={institution.id} style={styles.body}>
                         <UnderlineTabs
                             label="院校资料"
                             options={TABS}

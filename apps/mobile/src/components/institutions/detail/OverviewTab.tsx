@@ -38,8 +38,8 @@ export const OverviewTab = ({institution, showTab}: PageProps) => {
                         办学性质: ownership ? OWNERSHIP_NAMES[ownership] : DASH,
                         主管部门: institution.authority,
                         所在区域: regionTags.map(region => REGIONS[region].name).join('、'),
-                        建校年份: foundedYear ? `${foundedYear} 年` : null,
-                        校训: motto,
+                        建校年份: foundedYear ? `${foundedYear} 年` : DASH,
+                        校训: motto ?? DASH,
                         原名: institution.formerNames.join('、'),
                         英文名称: institution.nameEn,
                     }}

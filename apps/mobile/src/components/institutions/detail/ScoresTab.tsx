@@ -1,4 +1,4 @@
-import {BATCH_NAMES, type Batch} from '@college-advisor/contract/enums';
+import type {Batch} from '@college-advisor/contract/enums';
 import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {
@@ -8,15 +8,14 @@ import {
 import {useProfile} from '../../../app/hooks';
 import {Card} from '../../shared/Card';
 import {SectionedList} from '../../shared/catalogue/SectionedList';
-import {ChipChoice} from '../../shared/ChipGroup';
 import {EmptyState} from '../../shared/EmptyState';
 import {VipGate} from '../../shared/ErrorState';
 import {ListRow} from '../../shared/ListRow';
 import {SampleNotice} from '../../shared/Notice';
-import {optionsOf} from '../../shared/options';
 import {QueryState} from '../../shared/QueryState';
 import {SearchBox} from '../../shared/SearchBox';
 import {Text} from '../../shared/Text';
+import {BatchChoice} from './BatchChoice';
 import {recordSections, type RecordGroup} from './record-sections';
 import type {TabProps} from './TabPage';
 import {TrendCard} from './TrendCard';
@@ -36,7 +35,8 @@ const renderGroup = ({title, lines}: RecordGroup, last: boolean) => (
     </ListRow>
 );
 
-export const ScoresTab = ({institution: {id, level, offered}}: TabProps) => {
+export const ScoresTab = ({institution}: TabProps) => {
+    const {id, level} = institution;
     const {province, track} = useProfile();
     const [batch, setBatch] = useState<Batch>(level ?? 'bachelor');
     const [keyword, setKeyword] = useState('');
@@ -44,21 +44,11 @@ export const ScoresTab = ({institution: {id, level, offered}}: TabProps) => {
     const records = useInstitutionRecordsQuery({province, track, institutionId: id});
     const items = records.currentData?.items;
     const sections = useMemo(() => recordSections(items ?? [], keyword), [items, keyword]);
-    const bothBatches = level !== 'junior' && offered.programs.some(row => row.level === 'junior');
 
     const header = (
         <>
             <SampleNotice sample={trend.data?.sample ?? records.data?.sample} />
-            {bothBatches && (
-                <ChipChoice
-                    hideLabel
-                    label="批次"
-                    surface="page"
-                    options={optionsOf(BATCH_NAMES)}
-                    value={batch}
-                    onChange={setBatch}
-                />
-            )}
+            <BatchChoice institution={institution} value={batch} onChange={setBatch} />
             <QueryState query={trend}>{loaded => <TrendCard trend={loaded} />}</QueryState>
             {trend.currentData && (
                 <QueryState query={records}>

@@ -4,7 +4,7 @@ import {PROVINCES} from '@college-advisor/contract/provinces';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useProfile} from '../../../app/hooks';
 import {spacing} from '../../../config/theme';
-import {DASH, formatNumber} from '../../../utils/format';
+import {formatNumber} from '../../../utils/format';
 import {Card} from '../../shared/Card';
 import {LineChart} from '../../shared/LineChart';
 import {Text} from '../../shared/Text';
@@ -17,7 +17,6 @@ const COLUMNS: [head: string, textOf: (year: Year) => string][] = [
     ['最低分', ({minScore}) => formatNumber(minScore)],
     ['最低位次', ({minRank}) => formatNumber(minRank)],
     ['省控线', ({batchLine}) => formatNumber(batchLine)],
-    ['线差', ({margin}) => (margin === null ? DASH : `${margin > 0 ? '+' : ''}${margin}`)],
 ];
 
 /** Laid out by column, so that each is as wide as its text needs at any size. */
@@ -64,17 +63,23 @@ export const TrendCard = ({trend: {years, batch, derived}}: {trend: ScoreTrend})
     }
     return (
         <Card title={title}>
-            <LineChart
-                title={`${title}历年最低分`}
-                labels={years.map(({year}) => year)}
-                series={[
-                    {label: '院校最低分', values: years.map(({minScore}) => minScore)},
-                    {label: '省控线', values: years.map(({batchLine}) => batchLine), dashed: true},
-                ]}
-            />
+            {years.length > 1 && (
+                <LineChart
+                    title={`${title}历年最低分`}
+                    labels={years.map(({year}) => year)}
+                    series={[
+                        {label: '院校最低分', values: years.map(({minScore}) => minScore)},
+                        {
+                            label: '省控线',
+                            values: years.map(({batchLine}) => batchLine),
+                            dashed: true,
+                        },
+                    ]}
+                />
+            )}
             <YearTable years={years} />
             <Text variant="caption" color="secondary">
-                省控线是填报这个批次的门槛，线差是最低分比它高多少。跨年比较请看位次。
+                省控线是填报这个批次的门槛。跨年比较请看位次。
                 {continued ? `${firstNewExamYear} 年以前是${predecessor}的数据。` : ''}
                 {merged ? `${batchesMergedYear} 年本科批次合并，此前的省控线是一本或二本线。` : ''}
                 {derived ? '部分年份没有收录院校投档线，是由各专业录取分推算的。' : ''}

@@ -16,8 +16,8 @@ interface ExtraChip {
 const EXTRA_CHIPS: ExtraChip[] = [
     {label: '分数段', fields: ['minScore', 'maxScore'], Editor: ScoreRangeSheet},
     {label: '一流学科', fields: ['firstClassDiscipline'], Editor: FirstClassSheet},
-    {label: '双高院校', fields: ['doubleHighTier', 'doubleHighGroup'], Editor: DoubleHighSheet},
-    {label: '知名校友', fields: ['alumnus'], Editor: AlumnusSheet},
+    {label: '双高', fields: ['doubleHighTier', 'doubleHighGroup'], Editor: DoubleHighSheet},
+    {label: '校友', fields: ['alumnus'], Editor: AlumnusSheet},
 ];
 
 interface Props {
