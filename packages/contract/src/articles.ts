@@ -24,7 +24,7 @@ export const articleSchema = z.object({
 });
 export type Article = z.infer<typeof articleSchema>;
 
-export const articleSummarySchema = articleSchema.omit({body: true});
+const articleSummarySchema = articleSchema.omit({body: true});
 export type ArticleSummary = z.infer<typeof articleSummarySchema>;
 
 export const articleQuerySchema = pagingSchema.extend({

@@ -16,7 +16,7 @@ interface Persistence<State> {
 }
 
 /** Slices register when their module loads, which can be after the store is made. */
-export interface SlicesState {
+interface SlicesState {
     /** What the phone held at launch. */
     saved: SavedSlices;
     /** The slices that have changed since. */

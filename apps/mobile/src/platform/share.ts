@@ -1,6 +1,6 @@
 import Share from 'react-native-share';
 
-export type ShareOutcome = 'shared' | 'copied' | 'cancelled' | 'failed';
+type ShareOutcome = 'shared' | 'copied' | 'cancelled' | 'failed';
 
 /** Offers text to the system's share sheet. */
 export const shareText = async (message: string): Promise<ShareOutcome> => {

@@ -17,9 +17,11 @@ const withdraw = async (ids: string[]) => {
 };
 
 const list = async () => {
-    for (const {id, status, category, publishedAt, title} of await withContext(articleStatuses)) {
-        console.log([id, status, category, publishedAt, title].join('\t'));
-    }
+    const lines = (await withContext(articleStatuses)).map(
+        ({id, status, category, publishedAt, title}) =>
+            [id, status, category, publishedAt, title].join('\t'),
+    );
+    console.log(lines.join('\n'));
 };
 
 export const addArticleCommands = (program: Command): void => {

@@ -20,7 +20,7 @@ const freeLimit = (mode: ScoreMode, editsUsed: number): string => {
     }
     const left = FREE_ESTIMATE_EDITS - editsUsed;
     return left > 0
-        ? `预估成绩保存后，还可以免费修改 ${left} 次；VIP 不限次数。`
+        ? `首次填写不计次数，之后还可以免费修改 ${left} 次；VIP 不限。`
         : '免费修改次数已用完，再改预估成绩需要开通 VIP。';
 };
 

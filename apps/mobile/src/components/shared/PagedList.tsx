@@ -36,11 +36,14 @@ const ListEnd = <Item,>({query, count}: {query: PagedQuery<Item>; count: number}
         const label = `${toApiError(query.error).message}，点此继续加载`;
         return <Button variant="text" compact label={label} onPress={query.fetchNextPage} />;
     }
+    const total = query.currentData?.pages.at(-1)?.total ?? count;
     return query.hasNextPage ? (
         <ActivityIndicator aria-label="正在加载更多" color={colors.accent} />
     ) : (
         <Text variant="caption" color="secondary" align="center">
-            已显示全部 {formatNumber(count)} 条
+            {count < total
+                ? `已显示 ${formatNumber(count)} 条，共 ${formatNumber(total)} 条`
+                : `已显示全部 ${formatNumber(count)} 条`}
         </Text>
     );
 };
