@@ -3,6 +3,7 @@ import {cutsInsideBand} from '../prediction/histories';
 import type {Histories} from '../prediction/market';
 import {BOUNDED_TIERS} from '../prediction/tiers';
 import type {Selection} from './selection';
+import type {Sequence} from './strategy-order';
 
 /** A row's group is the index of its tier in `TIERS`, or this where it has no probability. */
 export const UNRATED = TIERS.length;
@@ -46,25 +47,24 @@ export const groupAt = (histories: Histories, row: number, {rank, mode, inTopBan
 
 /**
  * The group at each place of a strategy's order, and each group's total. This one pass over tens of
- * thousands of rows is most of a prediction's work, so nothing in it is looked up twice.
+ * thousands of rows is most of a prediction's work, so it reads them as they lie in memory.
  */
 export const assignGroups = (
     histories: Histories,
-    order: Uint32Array,
+    {places}: Sequence,
     selection: Selection,
     {rank, mode, inTopBand}: Position,
 ) => {
     const boundaries = histories.boundaries[mode];
-    const groups = new Uint8Array(order.length);
+    const groups = new Uint8Array(places.length);
     const totals = new Uint32Array(LEFT_OUT + 1);
-    for (let place = 0; place < order.length; place++) {
-        const row = order[place]!;
+    for (let row = 0; row < places.length; row++) {
         let group = LEFT_OUT;
         if (selection[row]) {
             group =
                 rank === null ? UNRATED : groupAmong(histories, boundaries, row, rank, inTopBand);
         }
-        groups[place] = group;
+        groups[places[row]!] = group;
         totals[group]!++;
     }
     return {groups, totals};
@@ -73,7 +73,7 @@ export const assignGroups = (
 /** The first `count` rows of one group, with the doubtful ones last. */
 export const firstRows = (
     groups: Uint8Array,
-    order: Uint32Array,
+    {rows}: Sequence,
     {
         group,
         count,
@@ -84,7 +84,7 @@ export const firstRows = (
     const doubtful: number[] = [];
     let place = groups.indexOf(group);
     while (place >= 0 && sound.length < count) {
-        const row = order[place]!;
+        const row = rows[place]!;
         (isDoubtful(row) ? doubtful : sound).push(row);
         place = groups.indexOf(group, place + 1);
     }

@@ -22,11 +22,12 @@ export const PlannerHeader = ({prediction, rankRequest}: Props) => {
     const {batch, view} = usePlanner().request;
     const navigation = useAppNavigation();
     const notices = prediction?.notices ?? [];
+    const hasRecords = prediction !== undefined && prediction.yearsUsed.length > 0;
     return (
         <>
             <BandOverlap>
                 <StandingCard batch={batch} standing={prediction?.standing} request={rankRequest}>
-                    {prediction?.rank ? (
+                    {hasRecords && prediction.rank !== null ? (
                         <>
                             <TierStrip tiers={prediction.tiers} view={view} />
                             <WhatIfLines prediction={prediction} view={view} />
@@ -49,7 +50,7 @@ export const PlannerHeader = ({prediction, rankRequest}: Props) => {
                         style={styles.link}
                     />
                 </View>
-                {prediction && <ResultControls prediction={prediction} />}
+                {hasRecords && <ResultControls prediction={prediction} />}
             </View>
         </>
     );

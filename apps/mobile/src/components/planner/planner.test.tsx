@@ -67,6 +67,19 @@ test('a score under the table asks for the rank, and keeps what was typed', asyn
     expect(screen.getByLabelText('预估分数')).toHaveDisplayValue('250');
 });
 
+test("Beijing's junior batch asks for its own rank", async () => {
+    const beijing = {province: '11', track: 'comprehensive'};
+    const lines = [
+        {institution: '京北职业学院', batchName: '专科批', programName: '护理', minRank: 3000},
+    ];
+    await app.server.run('figures', 'writeFigures', {...beijing, lines});
+    await app.open({profile: {...beijing, rank: 60000}, screen: 'Planner'});
+    await press('专科批');
+    await typeInto('专科位次', '3000');
+    await press('开始预测');
+    expect(await screen.findByText('50%')).toBeOnTheScreen();
+});
+
 test('a search that finds nothing can be cleared', async () => {
     await app.open(RANKED_VIP);
     await typeInto('搜院校', '不存在');

@@ -44,12 +44,6 @@ const lookUps = (applicant: Applicant) => {
                     hasLineKey(open, line, lineKey),
                 ),
             ),
-        group: (id: string, groupCode: string) =>
-            detail(
-                linesOf(open, id, 'groups').find(
-                    ({row}) => textAt(tableOf(open, 'groups'), 'groupCode', row) === groupCode,
-                ),
-            ),
         linesAt: detailsAt('institutions'),
         groupsAt: detailsAt('groups'),
         programsAt: detailsAt('programs'),
@@ -80,8 +74,9 @@ export const forecastFor = async (context: Context, profile: Profile, batch: Bat
         examYear: market.examYear,
         dataVersion: open.version,
         drift: market.batches[batch].drift,
+        standing,
+        sample,
         basisOf,
-        ...basisOf('institutions'),
         ...lookUps(applicant),
         results: (query: ResultQuery) => resultsFor(applicant, query),
     };

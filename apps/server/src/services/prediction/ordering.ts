@@ -1,7 +1,11 @@
 import type {Batch, Strategy} from '@college-advisor/contract/enums';
 import {textAt} from '@college-advisor/core/prediction/histories';
 import type {Histories} from '@college-advisor/core/prediction/market';
-import {balancedOrder, rankedOrder} from '@college-advisor/core/results/strategy-order';
+import {
+    balancedOrder,
+    rankedOrder,
+    type Sequence,
+} from '@college-advisor/core/results/strategy-order';
 import type {Catalogue} from '../catalogue';
 import type {Context} from '../context';
 import {loadCityOrder, loadPrestigeOrder, type Order} from '../ratings/orders';
@@ -12,10 +16,10 @@ interface SortKey {
     text: string;
 }
 
-export interface RowOrder {
+interface RowOrder extends Sequence {
     /** Null when the strategy's list is missing, and the balanced order stands in. */
     sortedBy: string | null;
-    rows: Uint32Array;
+
     keyAt: (row: number) => SortKey | undefined;
 }
 
@@ -52,7 +56,7 @@ const loadLists = async (context: Context, {institutions}: Catalogue, batch: Bat
 
 const byAverageRank = (histories: Histories): RowOrder => ({
     sortedBy: '往年录取平均位次',
-    rows: balancedOrder(histories),
+    ...balancedOrder(histories),
     keyAt: row => {
         const value = histories.averageRank[row];
         return value ? {value, text: `平均位次 ${grouped(value)}`} : undefined;
@@ -61,7 +65,7 @@ const byAverageRank = (histories: Histories): RowOrder => ({
 
 const byList = (histories: Histories, balanced: RowOrder, list: RankedList): RowOrder => ({
     sortedBy: list.title,
-    rows: rankedOrder(histories, balanced.rows, id => list.keyOf(id)?.value),
+    ...rankedOrder(histories, balanced, id => list.keyOf(id)?.value),
     keyAt: row => list.keyOf(textAt(histories, 'institutionId', row)),
 });
 

@@ -50,10 +50,10 @@ export const resultsFor = (applicant: Applicant, {view, strategy, filters = {}}:
     const standIns = view === 'institutions' ? replaceClosedLines(applicant, selection) : null;
     const order = open.ordering(table, strategy);
     const groupsAt = (position: Position) => {
-        const assigned = assignGroups(table, order.rows, selection, position);
+        const assigned = assignGroups(table, order, selection, position);
         standIns?.forEach((line, row) => {
             const group = groupAt(tableOf(open, line.kind), line.row, position);
-            assigned.groups[order.rows.indexOf(row)] = group;
+            assigned.groups[order.places[row]!] = group;
             assigned.totals[group]!++;
         });
         return assigned;
@@ -81,7 +81,7 @@ export const resultsFor = (applicant: Applicant, {view, strategy, filters = {}}:
         sortedBy: order.sortedBy,
         total,
         rows: (group: ResultGroup, start = 0, end = Infinity): ResultRow[] =>
-            firstRows(groups, order.rows, {
+            firstRows(groups, order, {
                 group: indexOf(group),
                 count: Math.min(end, total(group)),
                 isDoubtful,

@@ -41,6 +41,7 @@ export const ScoreForm = ({mode, batch, onDone}: Props) => {
     const {score, scoreLabel, rankLabel} = FIELDS[mode];
     const {fullMark, separateJuniorScale} = PROVINCES[profile.province];
     const ranks = mode === profile.scoreMode ? profile : null;
+    const ownScale = separateJuniorScale && batch === 'junior';
     const hint = useHint(mode);
     const form = useForm({
         initialValues: {
@@ -51,8 +52,11 @@ export const ScoreForm = ({mode, batch, onDone}: Props) => {
         },
         enableReinitialize: true,
         schema: profileRulesFor(useAccount().examYear).refine(
-            input => (input[score] ?? input.rank ?? input.juniorRank ?? null) !== null,
-            {path: [score], error: '请填写分数或位次'},
+            input =>
+                typeof (ownScale ? input.juniorRank : (input[score] ?? input.rank)) === 'number',
+            ownScale
+                ? {path: ['juniorRank'], error: '请填写专科位次'}
+                : {path: [score], error: '请填写分数或位次'},
         ),
         toInput: values => ({
             ...profile,
@@ -76,25 +80,28 @@ export const ScoreForm = ({mode, batch, onDone}: Props) => {
 
     return (
         <View style={styles.form}>
-            <View style={styles.row}>
-                <NumberField
-                    label={scoreLabel}
-                    placeholder={`满分 ${fullMark}`}
-                    style={styles.half}
-                    {...field(score)}
-                />
-                <NumberField label={rankLabel} style={styles.half} {...field('rank')} />
-            </View>
-            {separateJuniorScale && batch === 'junior' && (
+            {ownScale ? (
                 <NumberField
                     label="专科位次"
                     hint="按语数外三科成绩排定的位次"
                     {...field('juniorRank')}
                 />
+            ) : (
+                <>
+                    <View style={styles.row}>
+                        <NumberField
+                            label={scoreLabel}
+                            placeholder={`满分 ${fullMark}`}
+                            style={styles.half}
+                            {...field(score)}
+                        />
+                        <NumberField label={rankLabel} style={styles.half} {...field('rank')} />
+                    </View>
+                    <Text variant="caption" color="secondary">
+                        {hint}
+                    </Text>
+                </>
             )}
-            <Text variant="caption" color="secondary">
-                {hint}
-            </Text>
             <ErrorNotice
                 error={
                     outdated
