@@ -1,11 +1,13 @@
 import {markChanged, type DataScope} from '../repositories/data-versions';
 import type {Database} from '../repositories/database';
 import {advanceRevision} from '../repositories/imports/history';
-import {changeOfferings, type OfferingChanges} from '../repositories/imports/offerings';
+import {changeOfferings} from '../repositories/imports/offerings';
+import {Stage} from '../repositories/imports/stage';
+import {stageOfferings, type LineChange} from './offerings';
 import {Problem} from './problem';
 
 /** Another import or undo was committed while this one was being worked out. */
-export class Overtaken extends Problem {
+class Overtaken extends Problem {
     constructor() {
         super('other imports keep changing the data; run this again when they have finished');
     }
@@ -28,25 +30,34 @@ export const retryIfOvertaken = async <Result>(work: () => Promise<Result>): Pro
 interface Change {
     /** The revision that the change was worked out from. */
     revision: string;
-    offerings: OfferingChanges;
+    lines?: LineChange;
     scopes: Iterable<DataScope>;
 }
 
-/** One transaction, which also keeps the offerings current and tells running servers. */
-export const commitChange = (
+/**
+ * One transaction, which also keeps the offerings current and tells running servers. `db` must be
+ * a single connection.
+ */
+export const commitChange = async (
     db: Database,
-    {revision, offerings, scopes}: Change,
+    {revision, lines, scopes}: Change,
     write: (trx: Database) => Promise<void>,
-): Promise<void> =>
-    db.transaction().execute(async trx => {
-        if (!(await advanceRevision(trx, revision))) {
-            throw new Overtaken();
-        }
-        await write(trx);
-        await changeOfferings(trx, offerings);
-        const offeringsChanged = offerings.add.length + offerings.remove.length > 0;
-        await markChanged(
-            trx,
-            new Set([...scopes, ...(offeringsChanged ? ['catalogue' as const] : [])]),
-        );
-    });
+): Promise<void> => {
+    const stage = await Stage.open(db, 'offerings');
+    try {
+        const offerings = lines && (await stageOfferings(db, stage, lines));
+        await db.transaction().execute(async trx => {
+            if (!(await advanceRevision(trx, revision))) {
+                throw new Overtaken();
+            }
+            await write(trx);
+            const changed = new Set(scopes);
+            if (offerings && (await changeOfferings(trx, offerings))) {
+                changed.add('catalogue');
+            }
+            await markChanged(trx, changed);
+        });
+    } finally {
+        await stage.close();
+    }
+};

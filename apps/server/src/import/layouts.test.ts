@@ -111,6 +111,13 @@ describe('published layouts', () => {
         ]);
     });
 
+    it('tells a footnote from a program that begins like one', async () => {
+        const {load, rows} = await startImporter();
+        await load('专业,院校,最低分\n注册会计师方向,郑州大学,600\n制表人：某某,某单位,', HENAN);
+        expect(await rows('admissionLines', 'programName')).toEqual([['注册会计师方向']]);
+        expect(await rows('institutions', 'name')).toEqual([]);
+    });
+
     it('reads years side by side', async () => {
         const {load, rows} = await startImporter();
         await load(
@@ -210,6 +217,7 @@ describe('a file that cannot be read for certain', () => {
         [`${SCORES}699,9`, HENAN, /row 3, column B.*not monotone/],
         [`${SCORES}700,12`, HENAN, /row 3, column B.*two ranks/],
         ['分数,累计人数\n', HENAN, /no rows/],
+        ['院校,最低分\n北京大学,-', HENAN, /no rows to store\s+1 row with no exact score/],
         ['', HENAN, /empty/],
         ['%PDF-1.7', HENAN, /PDF/],
         [gzipSync(CLEAN.repeat(50)).subarray(0, 90), HENAN, /cut short/],

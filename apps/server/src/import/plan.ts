@@ -13,7 +13,7 @@ import {
 } from '../repositories/imports/conditions';
 import {identityOf, type DataTable} from '../repositories/imports/data-tables';
 import {listImports} from '../repositories/imports/history';
-import {listOfferedLines, type OfferingChanges} from '../repositories/imports/offerings';
+
 import {
     compareStaged,
     countRepeated,
@@ -22,7 +22,7 @@ import {
 } from '../repositories/imports/replacement';
 import type {Stage} from '../repositories/imports/stage';
 import type {Draft, DraftTable} from './draft';
-import {offeringChanges} from './offerings';
+import type {LineChange} from './offerings';
 import {Problem} from './problem';
 
 export interface Counts {
@@ -41,7 +41,7 @@ export interface TableChange {
 
 export interface Plan {
     tables: TableChange[];
-    offerings: OfferingChanges;
+    lines?: LineChange;
     scopes: Set<DataScope>;
 }
 
@@ -84,14 +84,15 @@ export const planImport = async (
     draft: Draft,
     file: {table: DataTable; fileName: string; replaces?: number},
 ): Promise<Plan> => {
-    const plan: Plan = {tables: [], offerings: {add: [], remove: []}, scopes: new Set()};
+    const plan: Plan = {tables: [], scopes: new Set()};
     for (const table of draft.tables.values()) {
         const {stage, retirements} = table;
+        const {key, slice = [], merged} = identityOf(stage.table);
         if ((await countRows(db, stage.table, inStagedSlices(stage))) > 0) {
-            await stage.index();
+            await stage.index([...slice, ...key]);
         }
         // Catalogue rows are merged from many files, so no one file's absence removes them.
-        if (stage.table === file.table && !identityOf(stage.table).merged) {
+        if (stage.table === file.table && !merged) {
             const versions = await earlierVersions(db, stage, file.fileName, file.replaces);
             retirements.push(
                 ...(versions.length > 0
@@ -110,8 +111,7 @@ export const planImport = async (
         ];
         scopes.forEach(scope => plan.scopes.add(scope));
         if (stage.table === 'admissionLines') {
-            const coming = await listOfferedLines(db, stage.name, ALWAYS);
-            plan.offerings = await offeringChanges(db, coming, change.dropped);
+            plan.lines = {source: stage.name, coming: ALWAYS, going: change.dropped};
         }
     }
     return plan;

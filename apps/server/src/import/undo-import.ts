@@ -8,12 +8,12 @@ import {
     type DataTable,
 } from '../repositories/imports/data-tables';
 import {listImports, markUndone, readRevision} from '../repositories/imports/history';
-import {listOfferedLines} from '../repositories/imports/offerings';
+
 import {distinctValues, scopesOfRows} from '../repositories/imports/replacement';
 import {addedBy, replacedBy, revertTable} from '../repositories/imports/undo';
 import type {Context} from '../services/context';
 import {commitChange, retryIfOvertaken} from './commit';
-import {offeringChanges} from './offerings';
+
 import {Problem} from './problem';
 
 export const importHistory = ({db}: Context) => listImports(db);
@@ -60,18 +60,16 @@ const undoOnce = async ({db, now}: Context, id: number) => {
     const revision = await readRevision(db);
     await checkUndoable(db, id);
     const tables = await touchedTables(db, id);
-    const lines = tables.find(({table}) => table === 'admissionLines');
-    const offerings = lines
-        ? await offeringChanges(
-              db,
-              await listOfferedLines(db, replacedTable('admissionLines'), replacedBy(id)),
-              allOf(lines.within, addedBy(id)),
-          )
-        : {add: [], remove: []};
+    const ofLines = tables.find(({table}) => table === 'admissionLines');
+    const lines = ofLines && {
+        source: replacedTable(ofLines.table),
+        coming: replacedBy(id),
+        going: allOf(ofLines.within, addedBy(id)),
+    };
     const reverted: {table: DataTable; removed: number; restored: number}[] = [];
     await commitChange(
         db,
-        {revision, offerings, scopes: tables.flatMap(({scopes}) => scopes)},
+        {revision, lines, scopes: tables.flatMap(({scopes}) => scopes)},
         async trx => {
             await markUndone(trx, id, now().toISOString());
             for (const {table, within} of tables) {
@@ -84,4 +82,4 @@ const undoOnce = async ({db, now}: Context, id: number) => {
 
 /** Takes back one import, in one transaction. */
 export const undoImport = (context: Context, id: number) =>
-    retryIfOvertaken(() => undoOnce(context, id));
+    context.db.connection().execute(db => retryIfOvertaken(() => undoOnce({...context, db}, id)));

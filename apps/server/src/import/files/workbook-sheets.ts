@@ -2,7 +2,7 @@ import {read, type CellObject, type WorkSheet} from '@e965/xlsx';
 import {unzipSync, zipSync} from 'fflate';
 import {Problem} from '../problem';
 import {checkSize, LIMITS} from './limits';
-import {HEAD_ROWS, holdsText, type Sheet, type SheetRow} from './sheet';
+import {CHUNK_ROWS, HEAD_ROWS, holdsText, type Sheet, type SheetRow} from './sheet';
 
 const MAX_COLUMNS = 512;
 
@@ -66,6 +66,13 @@ export const workbookSheets = (content: Buffer | string): Sheet[] => {
     const {SheetNames, Sheets} = readWorkbook(content);
     return SheetNames.map(name => {
         const rows = rowsOf(Sheets[name] ?? {});
-        return {name, head: rows.slice(0, HEAD_ROWS), rows: () => [rows]};
+        return {
+            name,
+            head: rows.slice(0, HEAD_ROWS),
+            rows: () =>
+                Array.from({length: Math.ceil(rows.length / CHUNK_ROWS)}, (_, chunk) =>
+                    rows.slice(chunk * CHUNK_ROWS, (chunk + 1) * CHUNK_ROWS),
+                ),
+        };
     });
 };

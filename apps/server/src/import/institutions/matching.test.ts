@@ -89,6 +89,12 @@ describe('the catalogue', () => {
         expect(await rows('admissionLines', 'institutionId')).toEqual([[id]]);
     });
 
+    it('takes no province from a flag meant for the figures beside it', async () => {
+        const {load, rows} = await startImporter();
+        await load('学校名称,校训\n北京大学,一句校训', HENAN);
+        expect(await rows('institutions', 'province')).toEqual([['11']]);
+    });
+
     it('merges field by field, and restores lost zeros', async () => {
         const {load, rows} = await startImporter();
         await load('专业代码,专业名称,专业简介\n010101,哲学,一段介绍');

@@ -27,7 +27,13 @@ const figuresOf = (row: Row, slice: Slice) => {
     return {minScore, avgScore, minRank: row.read('minRank', asLineRank) ?? pair?.rank ?? null};
 };
 
+/** Null for a line with no figure, whose name is then not even looked up. */
 const lineOf = (row: Row, slice: Slice, {matcher, directory}: Session) => {
+    const {minScore, avgScore, minRank} = figuresOf(row, slice);
+    if (!(minScore ?? minRank ?? avgScore)) {
+        return null;
+    }
+
     const named = row.need('institution', matcher.match);
     const institution = named.institution.parentId
         ? named.institution
@@ -38,7 +44,7 @@ const lineOf = (row: Row, slice: Slice, {matcher, directory}: Session) => {
         named.admissionType,
         group?.admissionType,
     ].filter(Boolean);
-    const {minScore, avgScore, minRank} = figuresOf(row, slice);
+
     return {
         province: slice.province,
         year: slice.year,
@@ -109,7 +115,7 @@ export const admissionLines: TableKind = {
                     return;
                 }
                 const line = lineOf(row, slice, session);
-                if (line.minScore ?? line.minRank ?? line.avgScore) {
+                if (line) {
                     session.add('admissionLines', withKey(line));
                     ranks.add(row, line);
                 } else {

@@ -1,11 +1,10 @@
-import {parseRank} from '@college-advisor/core/ratings/published-rank';
-import {asCount, asDecimal, asYear} from '../cells/numbers';
+import {asCount, asYear} from '../cells/numbers';
+import {asExactRank, asPoints, asPublishedRank, isInMainland} from '../cells/rank-cells';
 import {asCity, asSubjectCode} from '../cells/terms';
 import {asName, squeezed} from '../cells/text';
 import type {Institution} from '../institutions/directory';
 import type {Row} from '../layout/row';
 import {isWorldRanking, WORLD_SCOPE} from '../layout/title-facts';
-import {BadCell} from '../problem';
 import {
     INSTITUTION_FIELDS,
     institutionsOf,
@@ -15,32 +14,6 @@ import {
 import {FIT, fitsIf, type Session, type TableKind} from './table-kind';
 
 const WHOLE_LIST = '总榜';
-const MAINLAND =
-    /^(china|china\(mainland\)|mainlandchina|chinamainland|cn|chn|中国|中国大陆|中国内地)$/iu;
-
-const asPublishedRank = (text: string): string => {
-    const rank = /^[\d.,]+(e\+?\d+)?$/iu.test(text)
-        ? String(asCount(text))
-        : squeezed(text)
-              .replace(/^#|,(?=\d{3})/gu, '')
-              .replace(/[–—~]/u, '-');
-    if (!parseRank(rank) && !/^(reporter|unranked|未上榜)$/iu.test(rank)) {
-        throw new BadCell('is not a rank such as 12, =47, 201-250, 500+ or 财1');
-    }
-    return rank;
-};
-
-/** A score or a band of scores, spelled one way however the sheet had formatted it. */
-const asPoints = (text: string): string =>
-    squeezed(text)
-        .split(/[-–—~]/u)
-        .map(end => Number(asDecimal(end).toFixed(6)))
-        .join('-');
-
-const exactRank = (text: string): number | null => {
-    const span = parseRank(asPublishedRank(text));
-    return span && span.from === span.to ? span.from : null;
-};
 
 const editionOf = (row: Row) => ({
     ranking: row.fact('ranking', asName),
@@ -51,7 +24,7 @@ const editionOf = (row: Row) => ({
 const rankedInstitutions = (row: Row, isWorld: boolean, session: Session): Institution[] => {
     const {directory, notes} = session;
     const name = publishedNameOf(row);
-    const isMainland = row.read('country', text => MAINLAND.test(squeezed(text)));
+    const isMainland = row.read('country', isInMainland);
     if (isMainland === false) {
         notes.tally('outside mainland China passed over', () => name);
         return [];
@@ -119,7 +92,7 @@ export const rankings: TableKind = {
     open: session => ({
         read: row => {
             const scope = scopeOf(row, session);
-            const overallRank = row.read('overallRank', exactRank);
+            const overallRank = row.read('overallRank', asExactRank);
             for (const ranked of rankedRows(row, scope === WORLD_SCOPE, session)) {
                 session.add('rankings', {...ranked, scope, overallRank});
             }

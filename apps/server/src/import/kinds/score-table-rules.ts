@@ -30,7 +30,10 @@ const firstClash = <Kind extends Step>(steps: readonly Kind[]): [Kind, Kind] | u
 const sumCounts = (entries: Entry[], {notes}: Session): void => {
     notes.say('There is no cumulative column, so ranks were summed from the counts, top down.');
     let total = 0;
-    entries.forEach(entry => (entry.cumulativeRank = total += entry.count ?? 0));
+    for (const entry of entries) {
+        total += entry.count ?? 0;
+        entry.cumulativeRank = total;
+    }
 };
 
 const checkEntries = (entries: Entry[], {notes}: Session): void => {

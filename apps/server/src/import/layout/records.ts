@@ -9,6 +9,7 @@ import {Row} from './row';
 import {factsIn, isRemark} from './title-facts';
 
 const UNIT = /^([(（[][^\d]*[)）\]]|[分人名个元%-]|元\/年)?$/u;
+const FOOTNOTE = /^(#(?!\d)|(注|说明|备注|(数据)?来源|制表人?|source|notes?)\d*[:：])/iu;
 const TOTAL = /^(合\s*计|总\s*计|小\s*计|totals?|sum)[:：]?$/iu;
 /** What is left of a data row that lost its other cells. It must fail, not pass for a note. */
 const STRAY_VALUE = /^[\d.,]+$|^[^\s:：,，。]{2,20}(大学|学院|学校)$/u;
@@ -78,11 +79,7 @@ export class RecordReader {
         ) {
             return false;
         }
-        if (
-            !isAlone &&
-            !TOTAL.test(text) &&
-            !(text.length > 4 && first === 0 && /^(#|注|说明|备注)/u.test(text))
-        ) {
+        if (!isAlone && !TOTAL.test(text) && !(first === 0 && FOOTNOTE.test(text))) {
             return false;
         }
         if (!isAlone || !this.enterSection(text)) {

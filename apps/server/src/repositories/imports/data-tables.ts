@@ -51,7 +51,7 @@ export type LooseRow = Record<string, string | number | null>;
 export const anyTable = (db: Database) => db as unknown as Kysely<Record<string, LooseRow>>;
 
 /** A table's columns without `importId`, as the migrations left them. */
-export const dataColumns = async (db: Database, table: DataTable): Promise<string[]> => {
+export const dataColumns = async (db: Database, table: keyof Tables): Promise<string[]> => {
     const tables = await db.introspection.getTables();
     const {columns = []} = tables.find(({name}) => name === table) ?? {};
     return columns.map(({name}) => name).filter(name => name !== 'importId');

@@ -1,8 +1,7 @@
 import {sql} from 'kysely';
 import type {Database} from '../database';
-import {insertRows} from '../insert-rows';
-import type {OfferingTable} from '../tables/figures';
-import type {Condition} from './conditions';
+import {isOneOf, type Condition} from './conditions';
+import type {Stage} from './stage';
 
 export interface OfferedLine {
     institutionId: string;
@@ -11,32 +10,55 @@ export interface OfferedLine {
     year: number;
 }
 
-/** The latest year of each program among the lines in `source` that pass the test. */
-export const listOfferedLines = async (db: Database, source: string, where: Condition) => {
-    const {rows} = await sql<OfferedLine>`
-        select "institutionId", "programName", "batchName", max(year) as year
+const PAGE_ROWS = 2000;
+
+/** The latest year of each program among some lines, a page at a time. Needs a single connection. */
+export async function* pageOfferedLines(db: Database, source: string, where: Condition) {
+    await sql`create temporary table "offeredLines" as
+        select row_number() over () as place, "institutionId", "programName", "batchName",
+            max(year) as year
         from ${sql.id(source)} where "programName" is not null and ${where}
         group by "institutionId", "programName", "batchName"`.execute(db);
-    return rows;
-};
-
-export const listOfferings = (db: Database, where: Condition) =>
-    db.selectFrom('offerings').selectAll().where(where).execute();
-
-export interface OfferingChanges {
-    remove: OfferingTable[];
-    add: OfferingTable[];
+    try {
+        await sql`create index "offeredLinesPlace" on "offeredLines" (place)`.execute(db);
+        for (let start = 0; ; start += PAGE_ROWS) {
+            const {rows} = await sql<OfferedLine>`select * from "offeredLines"
+                where place > ${start} and place <= ${start + PAGE_ROWS}`.execute(db);
+            if (rows.length === 0) {
+                return;
+            }
+            yield rows;
+        }
+    } finally {
+        await sql`drop table "offeredLines"`.execute(db);
+    }
 }
 
-const ROWS_PER_DELETE = 2000;
+export interface OfferingChanges {
+    /** Offerings that must exist, with at least this year. */
+    stage: Stage<'offerings'>;
+    /** Institutions whose offerings are all staged, so that any other must go. */
+    rebuilt: string[];
+}
 
-export const changeOfferings = async (trx: Database, {remove, add}: OfferingChanges) => {
-    for (let start = 0; start < remove.length; start += ROWS_PER_DELETE) {
-        const keys = remove
-            .slice(start, start + ROWS_PER_DELETE)
-            .map(row => sql`(${row.institutionId}, ${row.programName}, ${row.batch})`);
-        await sql`delete from offerings where ("institutionId", "programName", batch)
-            in (select * from (values ${sql.join(keys)}) as gone)`.execute(trx);
-    }
-    await insertRows(trx, 'offerings', add);
+export const OFFERING_KEY = ['institutionId', 'programName', 'batch'];
+
+/** Whether anything changed. */
+export const changeOfferings = async (trx: Database, {stage, rebuilt}: OfferingChanges) => {
+    const staged = sql.id(stage.name);
+    const removed = await sql`delete from offerings where ${isOneOf('institutionId', rebuilt)}
+        and not exists (select 1 from ${staged} as kept
+            where kept."institutionId" = offerings."institutionId"
+                and kept."programName" = offerings."programName"
+                and kept.batch = offerings.batch
+                and kept."lastYear" >= offerings."lastYear")`.execute(trx);
+    const added =
+        await sql`insert into offerings ("institutionId", "programName", batch, "lastYear")
+        select "institutionId", "programName", batch, max("lastYear") from ${staged}
+        group by "institutionId", "programName", batch
+        on conflict ("institutionId", "programName", batch) do update
+        set "lastYear" = excluded."lastYear" where excluded."lastYear" > offerings."lastYear"`.execute(
+            trx,
+        );
+    return Boolean(removed.numAffectedRows || added.numAffectedRows);
 };

@@ -1,6 +1,6 @@
 import {sql, type CompiledQuery, type RawBuilder} from 'kysely';
-import type {Database} from '../database';
-import {dataColumns, identityOf, type DataTable, type LooseRow} from './data-tables';
+import type {Database, Tables} from '../database';
+import {dataColumns, type DataTable, type LooseRow} from './data-tables';
 
 const ROWS_PER_STATEMENT = 200;
 
@@ -11,21 +11,21 @@ export const columnList = (columns: readonly string[]): RawBuilder<unknown> =>
  * A temporary copy of a table, private to one connection. A file is read and checked into it
  * without any lock, so the write lock is held only while its rows are copied over.
  */
-export class Stage {
+export class Stage<Name extends keyof Tables = DataTable> {
     count = 0;
     readonly name: string;
     private readonly statements = new Map<string, CompiledQuery>();
 
     private constructor(
         private readonly db: Database,
-        readonly table: DataTable,
+        readonly table: Name,
         readonly columns: string[],
     ) {
         this.name = `${table}Staged`;
     }
 
     /** `db` must be a single connection. */
-    static async open(db: Database, table: DataTable): Promise<Stage> {
+    static async open<Name extends keyof Tables>(db: Database, table: Name): Promise<Stage<Name>> {
         const stage = new Stage(db, table, await dataColumns(db, table));
         await sql`create temporary table ${sql.id(stage.name)} as
             select ${columnList(stage.columns)} from ${sql.id(table)} limit 0`.execute(db);
@@ -51,10 +51,9 @@ export class Stage {
     }
 
     /** Readies the rows for comparison with the stored ones. */
-    async index(): Promise<void> {
-        const {key, slice = []} = identityOf(this.table);
+    async index(columns: readonly string[]): Promise<void> {
         await sql`create index ${sql.id(`${this.name}Key`)}
-            on ${sql.id(this.name)} (${columnList([...slice, ...key])})`.execute(this.db);
+            on ${sql.id(this.name)} (${columnList(columns)})`.execute(this.db);
         await sql`analyze ${sql.id(this.name)}`.execute(this.db);
     }
 

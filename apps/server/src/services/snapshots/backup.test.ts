@@ -39,12 +39,12 @@ describe('backup and restore', () => {
 
         await restore(server.context, path('first'), path('second'));
         expect(await served()).toBe(10);
-        expect((await later.get('/profile')).status).toBe(401);
+        expect((await later.get('/favorites')).status).toBe(401);
         expect((await readDataVersions(server.context.db))['41']).not.toBe(versions['41']);
 
         await restore(server.context, path('second'), path('third'));
         expect(await served()).toBe(20);
-        expect((await later.get('/profile')).status).not.toBe(401);
+        expect((await later.get('/favorites')).status).toBe(200);
         expect(statSync(path('first')).mode.toString(8)).toMatch(/600$/);
     });
 
