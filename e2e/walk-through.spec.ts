@@ -49,7 +49,7 @@ const textOffScreen = () => {
     return [...document.querySelectorAll('[dir=auto]')]
         .filter(
             text =>
-                text.checkVisibility() &&
+                text.checkVisibility({visibilityProperty: true}) &&
                 text.getBoundingClientRect().right > innerWidth + 1 &&
                 !scrolls(text),
         )

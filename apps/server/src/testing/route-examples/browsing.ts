@@ -20,6 +20,9 @@ const compareThree = async (scene: Scene) => {
 export const BROWSING_EXAMPLES: Examples = {
     'GET /institutions': asking({keyword: '大学', minScore: '500', maxScore: '650', page: '2'}),
     'GET /institutions/cities': {},
+    'GET /institutions/lines': {
+        arrange: async scene => ({query: {ids: (await anInstitution(scene)).institutionId}}),
+    },
     'GET /institutions/filter-options': {},
     'GET /institutions/{id}': {
         arrange: async scene => ({id: (await anInstitution(scene)).institutionId}),
