@@ -1,5 +1,5 @@
 import {describe, expect, it} from 'vitest';
-import {crowdedLines, historiesOf, marketOf, tableOf} from '../testing/made-up-figures';
+import {crowdedLines, historiesOf, linesOf, marketOf, tableOf} from '../testing/made-up-figures';
 
 /** One program's equivalent ranks, newest first. Undisturbed, it cut at 30,500 in 2025. */
 const equivalents = (figures, name = '专业5') =>
@@ -51,6 +51,55 @@ describe('equivalent ranks', () => {
         const [latest, ...earlier] = equivalents({lines});
         expect(within(0.02, 61_000 / 2 ** 0.4)(latest)).toBe(true);
         expect(earlier.every(within(0.01, 30_500))).toBe(true);
+    });
+});
+
+describe('a program with a single year', () => {
+    it('is drawn a fifth of the way toward its institution', () => {
+        const lone = {institutionId: 'I10', programName: '新专业', minRank: 61_000};
+        const [rank] = equivalents(
+            {lines: [...crowdedLines(), ...linesOf(lone, [2025])]},
+            '新专业',
+        );
+        // A little of its distance is put down to its subject.
+        expect(rank).toBeLessThan(61_000 / 2 ** 0.15);
+        expect(rank).toBeGreaterThan(61_000 / 2 ** 0.2);
+    });
+});
+
+describe("an institution's line", () => {
+    const institution = (lines, id) =>
+        historiesOf(marketOf({lines}), 'institutions').find(one => one.institutionId === id);
+    // Two of the five programs lie far beyond the reach of the derived line, which is 30,000.
+    const spread = [28_000, 29_000, 30_000, 90_000, 95_000].flatMap((minRank, at) =>
+        linesOf({programName: `方向${at}`, minRank}),
+    );
+
+    it('eases by at most a tenth toward programs that its derivation set aside', () => {
+        const {years, averageRank} = institution([...crowdedLines(), ...spread], 'A');
+        expect(years[0]).toMatchObject({rank: 30_000, equivalentRank: 32_825, derived: true});
+        expect(averageRank).toBe(54_400);
+    });
+
+    it('is not eased where it was published, or where too few lines match', () => {
+        const published = [...crowdedLines(), ...spread, ...linesOf({minRank: 30_000})];
+        expect(institution(published, 'A').years[0].equivalentRank).toBe(30_000);
+        expect(institution(spread, 'A').years[0].equivalentRank).toBe(30_000);
+    });
+
+    it('follows the subjects that it teaches', () => {
+        const years = [2025, 2024];
+        const lines = [
+            ...crowdedLines({years}),
+            ...linesOf({programName: '专业5', minRank: 30_000}, years),
+        ].map(line =>
+            line.programName === '专业5' && line.year === 2024
+                ? {...line, minRank: line.minRank / 1.1}
+                : line,
+        );
+        const own = linesOf({minRank: 30_000}, years);
+        const [latest, earlier] = institution([...lines, ...own], 'A').years;
+        expect(earlier.equivalentRank / latest.equivalentRank).toBeGreaterThan(1.1);
     });
 });
 

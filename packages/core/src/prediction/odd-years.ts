@@ -37,7 +37,7 @@ export const measureOddYears = (programs: Joined) => {
             return 0;
         }
         const known = positions.flatMap(ofYear => ofYear.get(head) ?? []);
-        // Zero breaks the tie between two years in favour of the more ordinary one.
-        return known.length > 1 ? PULL * (median([0, ...known]) - position) : 0;
+        // Zero breaks a tie between two years, and lets a lone year be only half believed.
+        return PULL * (median([0, ...known]) - position);
     };
 };

@@ -1,3 +1,5 @@
+import {mean} from 'simple-statistics';
+import {groupBy} from '../collections';
 import {clamp} from './clamp';
 import type {Cut} from './cut';
 import {valueAt} from './drift-curve';
@@ -23,6 +25,15 @@ const changesOver = (programs: Joined, step: Step): Observation[] => {
     }));
 };
 
+/** An institution's or a group's line has no subject, so it follows its programs' on average. */
+const subjectMixes = (changes: readonly Observation[], subjects: Map<unknown, number>) =>
+    new Map(
+        [...groupBy(changes, ({head}) => head.institutionId)].map(([id, own]) => [
+            id,
+            mean(own.map(({head}) => subjects.get(head.baseName)!)),
+        ]),
+    );
+
 /**
  * Subjects and institutions rise and fall within a market. Gives how far a line's subject and
  * institution have moved since a year, as a change of log rank.
@@ -31,20 +42,23 @@ export const measureOwnDrift = (programs: Joined, steps: readonly Step[]) => {
     const measured = steps.map(step => {
         const changes = changesOver(programs, step);
         const rest = beyond(changes, 'baseName', SUBJECT.doubt);
+        const subjects = shrunkMedians(changes, 'baseName', SUBJECT.doubt);
         return {
             step,
-            subjects: shrunkMedians(changes, 'baseName', SUBJECT.doubt),
+            subjects,
+            mixes: subjectMixes(changes, subjects),
             institutions: shrunkMedians(rest, 'institutionId', INSTITUTION.doubt),
         };
     });
     return ({baseName, institutionId}: Cut, since: number, logRank: number): number => {
         let shift = 0;
         let year = since;
-        for (const {step, subjects, institutions} of measured) {
+        for (const {step, subjects, mixes, institutions} of measured) {
             if (step.from.year === year) {
                 const unit = unitAt(step, logRank);
                 const own = unit * (institutions.get(institutionId) ?? 0);
-                shift += SUBJECT.share * unit * (subjects.get(baseName) ?? 0);
+                const subject = baseName ? subjects.get(baseName) : mixes.get(institutionId);
+                shift += SUBJECT.share * unit * (subject ?? 0);
                 shift += INSTITUTION.share * clamp(own, -INSTITUTION.limit, INSTITUTION.limit);
                 year = step.to.year;
             }

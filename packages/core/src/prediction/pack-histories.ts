@@ -55,13 +55,15 @@ const packYears = (histories: Histories, row: number, {cuts, equivalents}: Resta
         }
     });
 
-const packRanks = (histories: Histories, row: number, {cuts, equivalents}: RestatedSeries) => {
-    const age = equivalents.findIndex(rank => rank > 0);
-    if (age < 0) {
+const packRanks = (
+    histories: Histories,
+    row: number,
+    {averageRank, equivalents}: RestatedSeries,
+) => {
+    if (!equivalents.some(rank => rank > 0)) {
         return;
     }
-    const {rank, averageRank} = cuts[age]!;
-    histories.averageRank[row] = Math.ceil(((averageRank ?? rank!) * equivalents[age]!) / rank!);
+    histories.averageRank[row] = averageRank;
     for (const mode of SCORE_MODES) {
         const boundaries = tierBoundaries(equivalents, mode);
         histories.boundaries[mode].set(boundaries, row * BOUNDED_TIERS.length);
