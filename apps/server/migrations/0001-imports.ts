@@ -5,7 +5,7 @@ export const up = async (db: Schema): Promise<void> => {
         id: primaryKey('integer'),
         importedAt: required('text'),
         source: required('text'),
-        fileName: required('text'),
+        filePath: required('text'),
         tableName: required('text'),
         rowCount: required('integer'),
         undoneAt: 'text',

@@ -1,4 +1,4 @@
-import {basename, resolve} from 'node:path';
+import {resolve} from 'node:path';
 import type {Database} from '../repositories/database';
 import {matchesStaged, NEVER} from '../repositories/imports/conditions';
 import type {DataTable} from '../repositories/imports/data-tables';
@@ -55,12 +55,12 @@ const importOnce = async (
 ): Promise<FileReport> => {
     const file = await openFile(path, options);
     const {table} = file.layouts[0]!.kind;
-    const fileName = basename(path);
+    const filePath = resolve(path);
     const revision = await readRevision(db);
     const draft = new Draft(db);
     try {
-        const {rowsRead, unmatched} = await readFile(db, file, draft, options, onProgress);
-        const plan = await planImport(db, draft, {table, fileName, replaces: options.replaces});
+        const {rowsRead, unmatched, preview} = await readFile(db, file, draft, options, onProgress);
+        const plan = await planImport(db, draft, {table, filePath, replaces: options.replaces});
         const id = ((await listImports(db)).at(-1)?.id ?? 0) + 1;
         const commits = !options.dryRun && plan.scopes.size > 0;
         if (commits) {
@@ -68,8 +68,8 @@ const importOnce = async (
                 await recordImport(trx, {
                     id,
                     importedAt: now().toISOString(),
-                    source: options.source ?? resolve(path),
-                    fileName,
+                    source: options.source ?? filePath,
+                    filePath,
                     tableName: table,
                     rowCount: rowsRead,
                     undoneAt: null,
@@ -83,7 +83,7 @@ const importOnce = async (
             importId: commits ? id : null,
             rowsRead,
             counts: Object.fromEntries(plan.tables.map(({stage, counts}) => [stage.table, counts])),
-            preview: draft.preview.get(table) ?? [],
+            preview,
             notes: file.notes.list(),
             unmatched,
         };

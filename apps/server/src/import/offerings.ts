@@ -46,6 +46,8 @@ export const stageOfferings = async (
             await stage.add(lines.map(offeringOf));
         }
     }
-    await stage.index(OFFERING_KEY);
+    if (rebuilt.length > 0) {
+        await stage.index(OFFERING_KEY);
+    }
     return {stage, rebuilt};
 };

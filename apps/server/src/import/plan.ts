@@ -48,23 +48,22 @@ export interface Plan {
 export const changesAnything = ({added, replaced, removed}: Counts): boolean =>
     added + replaced + removed > 0;
 
-/**
- * The earlier imports that this file is a new version of: the one that the operator names, and
- * those of the same file name, if the file repeats most of their rows. A partial file does not.
- */
-const earlierVersions = async (db: Database, stage: Stage, fileName: string, replaces?: number) => {
+/** A correction drops few rows. A file that lacks more of them is a part, and erases nothing. */
+const MOST_DROPPED = 0.2;
+
+/** The imports that this file is a new version of: the one named, and those from the same path. */
+const earlierVersions = async (db: Database, stage: Stage, filePath: string, replaces?: number) => {
     const imports = (await listImports(db)).filter(
         row => !row.undoneAt && row.tableName === stage.table,
     );
     if (replaces !== undefined && !imports.some(({id}) => id === replaces)) {
         throw new Problem(`--replaces ${replaces} is not a standing import of this kind of table`);
     }
-    const namesakes = imports.filter(row => row.fileName === fileName).map(({id}) => id);
+    const namesakes = imports.filter(row => row.filePath === filePath).map(({id}) => id);
     const {stored, repeated} = await countRepeated(db, stage, isOneOf('importId', namesakes));
-    return [
-        ...(repeated * 2 > stored ? namesakes : []),
-        ...(replaces === undefined ? [] : [replaces]),
-    ];
+    const lacking = stored - repeated;
+    const isCorrection = lacking < repeated && lacking <= Math.max(1, stored * MOST_DROPPED);
+    return [...(isCorrection ? namesakes : []), ...(replaces === undefined ? [] : [replaces])];
 };
 
 const changeOf = async (db: Database, {stage, retirements}: DraftTable): Promise<TableChange> => {
@@ -82,7 +81,7 @@ const changeOf = async (db: Database, {stage, retirements}: DraftTable): Promise
 export const planImport = async (
     db: Database,
     draft: Draft,
-    file: {table: DataTable; fileName: string; replaces?: number},
+    file: {table: DataTable; filePath: string; replaces?: number},
 ): Promise<Plan> => {
     const plan: Plan = {tables: [], scopes: new Set()};
     for (const table of draft.tables.values()) {
@@ -93,7 +92,7 @@ export const planImport = async (
         }
         // Catalogue rows are merged from many files, so no one file's absence removes them.
         if (stage.table === file.table && !merged) {
-            const versions = await earlierVersions(db, stage, file.fileName, file.replaces);
+            const versions = await earlierVersions(db, stage, file.filePath, file.replaces);
             retirements.push(
                 ...(versions.length > 0
                     ? [allOf(inStagedSlices(stage), isOneOf('importId', versions))]

@@ -26,6 +26,14 @@ export interface UnmatchedName {
     near: string[];
 }
 
+const withName = (
+    {institutionId, ...row}: {institutionId?: string},
+    directory: Directory,
+): object => ({
+    institution: directory.all().find(({id}) => id === institutionId)?.name,
+    ...row,
+});
+
 const unmatchedNames = ({matcher, directory}: Session): UnmatchedName[] => {
     const institutions = directory.all();
     return [...matcher.unmatched]
@@ -48,7 +56,7 @@ export const readFile = async (
     onProgress: (share: number) => void,
 ) => {
     const {kind} = file.layouts[0]!;
-    const directory = await Directory.load(db);
+    const directory = await Directory.load(db, {whole: kind.table === 'institutions'});
     const {stage, retirements} = await draft.table(kind.table);
     const session: Session = {
         db,
@@ -85,5 +93,6 @@ export const readFile = async (
     if (stage.count === 0) {
         throw new Problem(['it has no rows to store', ...file.notes.list()].join('\n  '));
     }
-    return {rowsRead, unmatched: unmatchedNames(session)};
+    const preview = (draft.preview.get(kind.table) ?? []).map(row => withName(row, directory));
+    return {preview, rowsRead, unmatched: unmatchedNames(session)};
 };

@@ -37,6 +37,13 @@ describe('importing again', () => {
         expect(await ranksOf(importer)).toEqual([150, 200, 300]);
     });
 
+    it('takes no file in another folder for a new version, whatever its name', async () => {
+        const importer = await startImporter();
+        await importer.load(lines(...THREE), {...HENAN, name: 'compiled/a.csv'});
+        await importer.load(lines(THREE[0], '河南大学,法学,350'), {...HENAN, name: 'filed/a.csv'});
+        expect(await ranksOf(importer)).toEqual([100, 200, 350]);
+    });
+
     it('removes what a corrected version has dropped, from the offerings too', async () => {
         const importer = await startImporter();
         await importer.load(lines(...THREE), {...HENAN, name: 'a.csv'});

@@ -5,7 +5,7 @@ import type {Sheet} from './sheet';
 import {textSheets} from './text-sheets';
 import {workbookSheets} from './workbook-sheets';
 
-const START_BYTES = 60_000;
+const START_BYTES = 20_000;
 /** A zip archive (.xlsx) or a compound file (.xls). */
 const WORKBOOK_MAGIC = /^(504b0304|d0cf11e0)/u;
 
@@ -17,7 +17,7 @@ const readWhole = async (path: string): Promise<Buffer> => {
 
 /** Goes by a file's content, since a download's name often lies about its format. */
 export const openSheets = async (path: string): Promise<Sheet[]> => {
-    const start = await readStart(path, START_BYTES);
+    const start = (await readStart(path, START_BYTES)).subarray(0, START_BYTES);
     if (WORKBOOK_MAGIC.test(start.toString('hex', 0, 4))) {
         return workbookSheets(await readWhole(path));
     }

@@ -1,7 +1,7 @@
 import {institutionKey} from '@college-advisor/core/names/institution-name';
 import type {Database} from '../../repositories/database';
 import type {DataRow} from '../../repositories/imports/data-tables';
-import {storedRows} from '../../repositories/imports/lookups';
+import {listInstitutionOutlines, storedRows} from '../../repositories/imports/lookups';
 import {institutionIdFor} from '../../services/institution-id';
 
 export type Institution = Partial<DataRow<'institutions'>> & {id: string; name: string};
@@ -31,9 +31,11 @@ export class Directory {
     private readonly otherNames = new Map<string, OtherName>();
     private englishNames?: Map<string, Institution | null>;
 
-    static async load(db: Database): Promise<Directory> {
+    /** Stored rows can be saved again only if they were loaded `whole`. */
+    static async load(db: Database, {whole}: {whole: boolean}): Promise<Directory> {
         const directory = new Directory();
-        (await storedRows(db, 'institutions')).forEach(row => directory.index(row));
+        const rows = await (whole ? storedRows(db, 'institutions') : listInstitutionOutlines(db));
+        rows.forEach(row => directory.index(row));
         for (const other of await storedRows(db, 'institutionNames')) {
             directory.otherNames.set(institutionKey(other.name), other);
         }

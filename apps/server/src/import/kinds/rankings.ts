@@ -46,14 +46,15 @@ const rankedInstitutions = (row: Row, isWorld: boolean, session: Session): Insti
 };
 
 const rankedRows = (row: Row, isWorld: boolean, session: Session) => {
-    const common = {
-        ...editionOf(row),
-        rank: row.need('rank', asPublishedRank),
-        score: row.read('points', asPoints),
-    };
+    const {ranking, year} = editionOf(row);
+    const rank = row.need('rank', asPublishedRank);
+    const score = row.read('points', asPoints);
     const name = publishedNameOf(row);
     return rankedInstitutions(row, isWorld, session).map(institution => ({
-        ...common,
+        ranking,
+        year,
+        rank,
+        score,
         institutionId: institution.id,
         publishedName: /\p{Script=Han}/u.test(name) ? nameIfChanged(name, institution) : null,
     }));
@@ -94,7 +95,7 @@ export const rankings: TableKind = {
             const scope = scopeOf(row, session);
             const overallRank = row.read('overallRank', asExactRank);
             for (const ranked of rankedRows(row, scope === WORLD_SCOPE, session)) {
-                session.add('rankings', {...ranked, scope, overallRank});
+                session.add('rankings', {scope, overallRank, ...ranked});
             }
         },
     }),
@@ -111,7 +112,7 @@ export const subjectRankings: TableKind = {
             const subjectCode = row.read('subjectCode', asSubjectCode);
             const tier = row.read('tier', asName);
             for (const ranked of rankedRows(row, false, session)) {
-                session.add('subjectRankings', {...ranked, subject, subjectCode, tier});
+                session.add('subjectRankings', {subject, subjectCode, tier, ...ranked});
             }
         },
     }),

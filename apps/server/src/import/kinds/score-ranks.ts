@@ -54,7 +54,7 @@ export const scoreRanks: TableKind = {
                         entries,
                         session,
                     )) {
-                        session.add('scoreRanks', {...slice, score, cumulativeRank});
+                        session.add('scoreRanks', {score, cumulativeRank, ...slice});
                     }
                 }
             },

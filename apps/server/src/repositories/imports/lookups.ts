@@ -23,3 +23,11 @@ export const storedRows = async <Name extends DataTable>(
     const rows = await query.selectAll().where(where).execute();
     return rows.map(({importId, ...row}) => row as unknown as DataRow<Name>);
 };
+
+/** What matching names needs of each institution, which is a fraction of its row. */
+export const listInstitutionOutlines = (db: Database) =>
+    db
+        .selectFrom('institutions')
+        .select(['id', 'name', 'moeCode', 'nameEn', 'parentId', 'province', 'city'])
+        .select(['level', 'type', 'ownership', 'authority', 'badges'])
+        .execute();

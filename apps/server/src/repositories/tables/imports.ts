@@ -10,7 +10,7 @@ export interface ImportTable {
     importedAt: string;
     /** The file's path, or what the operator said of its origin. */
     source: string;
-    fileName: string;
+    filePath: string;
     tableName: string;
     rowCount: number;
     undoneAt: string | null;
