@@ -103,11 +103,14 @@ describe('advice', () => {
         });
     });
 
-    it('gives no chance to a real score below the batch line', async () => {
-        const low = await server.newUser({vip: true, profile: {scoreMode: 'real', realScore: 420}});
+    it.each([
+        [{realScore: 420}, '420 分'],
+        [{rank: 290_000}, '你的位次'],
+    ])('gives no chance to the real result %o, below the batch line', async (result, named) => {
+        const low = await server.newUser({vip: true, profile: {scoreMode: 'real', ...result}});
         const slots = [await slot('保底大学')];
         const {body} = await low.post('/evaluations', {batch: 'bachelor', slots});
         expect(body).toMatchObject({overall: null, verdict: 'danger'});
-        expect(body.advice[0].message).toContain('420 分低于 2027 年本批次控制线 450 分');
+        expect(body.advice[0].message).toContain(`${named}低于 2027 年本批次控制线 450 分`);
     });
 });

@@ -46,7 +46,7 @@ const judge = (list: ScoredList, student: ReportStudent) => {
         rule: list.rule,
         drift: list.forecast.drift,
         barred: belowBatchLine,
-        missedBatchLine: under ? batchLine : null,
+        missedBatchLine: belowBatchLine || under ? batchLine : null,
         findSafety: () => slotFinder(list, 'balanced', {})('safety', list.slots),
     });
 };

@@ -37,7 +37,7 @@ export interface ListFacts {
     slots: PlacedSlot[];
     /** By the shared drift; null when no slot is scored. */
     missChance: number | null;
-    /** Set when the student's score is under the batch's control line. */
+    /** Set when the student's score or rank is under the batch's control line. */
     missedBatchLine: {year: number; score: number} | null;
     /** A real safety that is not on the list yet. Searched for only when a rule asks. */
     findSafety: () => ScoredSlot | null;
