@@ -33,9 +33,10 @@ export const openFile = async (path: string, options: ImportOptions): Promise<Op
 };
 
 const writeTables = async (trx: Database, plan: Plan, importId: number): Promise<void> => {
-    for (const {stage, dropped, counts} of plan.tables.filter(table =>
+    for (const {stage, dropped, twins, counts} of plan.tables.filter(table =>
         changesAnything(table.counts),
     )) {
+        await retireRows(trx, stage, twins, importId);
         await retireRows(trx, stage, dropped, importId);
         await retireRows(
             trx,

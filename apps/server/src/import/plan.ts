@@ -21,6 +21,7 @@ import {
     scopesOfRows,
 } from '../repositories/imports/replacement';
 import type {Stage} from '../repositories/imports/stage';
+import {isTwinOfStaged} from '../repositories/imports/twin-lines';
 import type {Draft, DraftTable} from './draft';
 import type {LineChange} from './offerings';
 import {Problem} from './problem';
@@ -36,6 +37,8 @@ export interface TableChange {
     stage: Stage;
     /** Stored rows that go with nothing in their place. */
     dropped: Condition;
+    /** Stored rows that go because a new row has another key but says the same. */
+    twins: Condition;
     counts: Counts;
 }
 
@@ -66,15 +69,33 @@ const earlierVersions = async (db: Database, stage: Stage, filePath: string, rep
     return [...(isCorrection ? namesakes : []), ...(replaces === undefined ? [] : [replaces])];
 };
 
+/**
+ * Compiled sources drop suffixes such as 中外合作. But a separate 专项 list can also match a line by
+ * chance, so twins count only where the file mostly repeats stored lines outright.
+ */
+const twinsOf = async (db: Database, stage: Stage, overlap: number, dropped: Condition) => {
+    const twins = allOf(isTwinOfStaged(stage), not(dropped));
+    const count =
+        stage.table === 'admissionLines' && overlap > 0
+            ? await countRows(db, stage.table, twins)
+            : 0;
+    return count > 0 && count <= overlap ? {twins, count} : {twins: NEVER, count: 0};
+};
+
 const changeOf = async (db: Database, {stage, retirements}: DraftTable): Promise<TableChange> => {
-    const dropped =
+    const retired =
         retirements.length > 0 ? allOf(anyOf(...retirements), not(hasStagedKey(stage))) : NEVER;
-    const removed = await countRows(db, stage.table, dropped);
-    return {
-        stage,
-        dropped: removed > 0 ? dropped : NEVER,
-        counts: {...(await compareStaged(db, stage)), removed},
+    const removed = await countRows(db, stage.table, retired);
+    const dropped = removed > 0 ? retired : NEVER;
+    const {added, replaced, unchanged} = await compareStaged(db, stage);
+    const {twins, count} = await twinsOf(db, stage, replaced + unchanged, dropped);
+    const counts = {
+        added: Math.max(0, added - count),
+        replaced: replaced + count,
+        unchanged,
+        removed,
     };
+    return {stage, dropped, twins, counts};
 };
 
 /** Works out what the draft changes, without any lock. */

@@ -85,6 +85,18 @@ describe('importing again', () => {
         expect(await ranksOf(importer)).toEqual(ranks);
     });
 
+    it('counts a line once when one source has dropped its suffix', async () => {
+        const importer = await startImporter();
+        await importer.load(lines(...THREE), HENAN);
+        await importer.load(lines('郑州大学,化学(国家专项),200'), HENAN);
+        expect(await ranksOf(importer)).toEqual([100, 200, 200, 300]);
+        await importer.load(lines(THREE[0], '河南大学,法学（中外合作办学）,300'), HENAN);
+        expect(await ranksOf(importer)).toEqual([100, 200, 200, 300]);
+        expect(await importer.rows('admissionLines', 'programName')).toContainEqual([
+            '法学（中外合作办学）',
+        ]);
+    });
+
     it('marks only the scopes that changed', async () => {
         const {load, context} = await startImporter();
         await load(lines(...THREE), HENAN);
