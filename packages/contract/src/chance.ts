@@ -12,7 +12,7 @@ export const lineFlagSchema = z.enum([
     'swings',
     /** Past cut-offs sat on the batch line, so reaching that line was enough. */
     'onBatchLine',
-    /** A program that cuts far below the institution's others: perhaps an unmarked special line. */
+    /** It cuts far below the institution's other programs: perhaps an unmarked special line. */
     'farBelow',
     /** It cuts inside the score table's top band, so only the exact rank can tell. */
     'needsExactRank',

@@ -85,6 +85,29 @@ describe('advice', () => {
         expect(codesOf(body)).toContain('suspectLine');
     });
 
+    it('does not lean on such a line when it is a group or sets the whole institution', async () => {
+        const {body} = await evaluate([slot('反常大学', [], {groupCode: '09'})]);
+        expect(body.slots[0]).toMatchObject({basis: 'group', tier: 'safety', realSafety: false});
+        expect(codesOf(body)).toContain('suspectLine');
+        expect(codesOf((await evaluate([slot('反常大学')])).body)).toContain('suspectLine');
+    });
+
+    it.each([
+        ['保底大学', '哲学', false],
+        ['停招大学', '法学', false],
+        ['缺年大学', '法学', true],
+    ])('weighs whether %s still offers %s before leaning on it', async (name, program, safe) => {
+        const {body} = await evaluate([slot(name, [program], {acceptsReassignment: false})]);
+        expect(body.slots[0]).toMatchObject({tier: 'safety', realSafety: safe});
+        expect(body.summary.includes('可能已经停招')).toBe(!safe);
+    });
+
+    it('warns when the chosen programs are far harder than the line standing in', async () => {
+        const {body} = await evaluate([slot('混合大学', ['金融学']), slot('保底大学', ['法学'])]);
+        expect(body.advice[0]).toMatchObject({code: 'groupUnknown', severity: 'warning'});
+        expect(body.summary).toContain('所选专业里最有把握的只有 <1%');
+    });
+
     it('names thin and swinging histories', async () => {
         const {body} = await evaluate([slot('起伏大学'), slot('新设大学')]);
         expect(adviceOf(body, 'volatileHistory').positions).toEqual([1]);

@@ -19,6 +19,8 @@ export interface Offer {
     line: Line | null;
     groups: GroupLine[];
     programs: ProgramLine[];
+    /** The latest year that the province has records for. */
+    latestYear: number;
 }
 
 export const isOpen = (line: Chance): boolean => line.eligibility !== 'ineligible';
@@ -29,6 +31,14 @@ export const isPlainChoice = (line: Chance): boolean =>
     line.eligibility !== 'likelyMismatch' &&
     line.label === null &&
     !line.flags.includes('farBelow');
+
+/**
+ * Whether a line may well have closed. One missing year is forgiven where the institution's other
+ * programs lack it too, because the latest year's table is often incomplete.
+ */
+export const hasLapsed = ({programs, latestYear}: Offer, {flags, latest}: Chance): boolean =>
+    flags.includes('absentLatestYear') &&
+    (latest.year < latestYear - 1 || programs.some(other => other.latest.year > latest.year));
 
 /** The line that the student is likeliest to clear; one with a figure beats one without. */
 export const easiestOf = <Item extends Line>(lines: readonly Item[]): Item | null =>

@@ -3,6 +3,7 @@ import type {SlotReport} from '@college-advisor/contract/evaluation-report';
 import type {FilingRule} from '@college-advisor/contract/provinces';
 import {
     easiestOf,
+    hasLapsed,
     isOpen,
     isPlainChoice,
     type GroupLine,
@@ -68,22 +69,22 @@ const isRuledOut = ({group, chosen, pool}: Matched): boolean => {
     return (group !== null && !isOpen(group)) || (wanted.length > 0 && !wanted.some(isOpen));
 };
 
-const isSafe = (line: Line): boolean => line.tier === 'safety' && isPlainChoice(line);
-
 /**
  * Clearing the filing line is not enough to lean on: the student must also be sure of a program,
  * either a chosen one or, through 调剂, any one behind a line that is known to be the slot's own.
  */
 const isRealSafety = (slot: Matched, line: Line, rule: FilingRule): boolean => {
-    const {input, group, chosen, pool} = slot;
+    const {input, offer, group, chosen, pool} = slot;
+    const isDependable = (each: Line) => isPlainChoice(each) && !hasLapsed(offer, each);
+    const isSafe = (each: Line) => each.tier === 'safety' && isDependable(each);
+    if (chosen.some(isSafe)) {
+        return line.tier === 'safety' && line.label === null;
+    }
     const open = (chosen.length > 0 ? chosen : pool).filter(isOpen);
     if (!isSafe(line) || (open.length > 0 && !open.some(isPlainChoice))) {
         return false;
     }
-    if (chosen.some(isSafe)) {
-        return true;
-    }
-    const known = pool.filter(program => isPlainChoice(program) && program.tier !== null);
+    const known = pool.filter(program => isDependable(program) && program.tier !== null);
     const clearsEveryProgram = known.length > 0 && known.every(isSafe);
     const lineIsItsOwn = line === group || rule.unit === 'institution';
     return input.acceptsReassignment === true && (lineIsItsOwn || clearsEveryProgram);

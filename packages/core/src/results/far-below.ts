@@ -1,4 +1,4 @@
-import {rowsOf, textAt} from '../prediction/histories';
+import {rowsOf, type History} from '../prediction/histories';
 import type {Histories} from '../prediction/market';
 
 const LEAST_LINES = 5;
@@ -18,13 +18,16 @@ const limitAt = (programs: Histories, institutionId: string): number => {
 const limitsOf = new WeakMap<Histories, Map<string, number>>();
 
 /**
- * Whether a plain program line admits far below its institution's hardest quarter of programs.
- * Published tables leave many joint-venture and branch-campus lines unmarked, and they look so.
+ * Whether a plain line admits far below its institution's hardest quarter of programs. Published
+ * tables leave many joint-venture and branch-campus lines unmarked, and they look so. One of them
+ * can also be the group that sets a whole institution's line.
  */
-export const cutsFarBelow = (programs: Histories, row: number): boolean => {
+export const cutsFarBelow = (programs: Histories, line: History): boolean => {
+    const {institutionId, name, label, averageRank, years} = line;
     const limits = limitsOf.get(programs) ?? new Map<string, number>();
-    const id = textAt(programs, 'institutionId', row);
-    const limit = limits.get(id) ?? limitAt(programs, id);
-    limitsOf.set(programs, limits.set(id, limit));
-    return textAt(programs, 'label', row) === null && programs.averageRank[row]! > limit;
+    const limit = limits.get(institutionId) ?? limitAt(programs, institutionId);
+    limitsOf.set(programs, limits.set(institutionId, limit));
+    // An institution's or a group's average is that of its programs, not of its own line.
+    const rank = name === null ? years[0]?.rank : averageRank;
+    return label === null && (rank ?? 0) > limit;
 };

@@ -1,6 +1,11 @@
 import type {Strategy, Tier} from '@college-advisor/contract/enums';
 import type {ResultFilters, ResultRow} from '@college-advisor/contract/prediction';
-import {isPlainChoice, type Offer, type ProgramLine} from '@college-advisor/core/evaluation/offer';
+import {
+    hasLapsed,
+    isPlainChoice,
+    type Offer,
+    type ProgramLine,
+} from '@college-advisor/core/evaluation/offer';
 import {restrictionOf} from '@college-advisor/core/evaluation/restriction';
 import {scoreSlot, type ScoredSlot} from '@college-advisor/core/evaluation/score-slot';
 import {foldForSearch, keywordMatcher} from '@college-advisor/core/institution-filter';
@@ -13,14 +18,17 @@ import {viewFor, type ScoredList} from './read-list';
 const ROWS_SEARCHED = 40;
 const PROGRAMS_PROPOSED = 3;
 
-const isProposable = ({forecast}: ScoredList, program: ProgramLine): boolean =>
-    isPlainChoice(program) && !restrictionOf(program) && !hasDoubtfulElectives(forecast, program);
+const isProposable = ({forecast}: ScoredList, offer: Offer, program: ProgramLine): boolean =>
+    isPlainChoice(program) &&
+    !hasLapsed(offer, program) &&
+    !restrictionOf(program) &&
+    !hasDoubtfulElectives(forecast, program);
 
 /** The most sought-after programs that are no bolder than the tier. */
 const programsWithin = (list: ScoredList, offer: Offer, tier: Tier, filters: ResultFilters) => {
     const wanted = keywordMatcher(filters.program);
     const programs = offer.programs
-        .filter(program => isProposable(list, program))
+        .filter(program => isProposable(list, offer, program))
         .filter(({stage, name}) => stage === offer.line?.stage && wanted(foldForSearch(name)))
         .filter(({probability}) => (probability ?? -1) >= TIER_FLOORS[tier])
         .sort(
@@ -44,7 +52,7 @@ const suits = (list: ScoredList, slot: ScoredSlot, tier: Tier): boolean =>
     slot.line?.tier === tier &&
     slot.status === 'scored' &&
     (slot.chosen.length > 0 || slot.offer.programs.length === 0) &&
-    slot.chosen.every(program => isProposable(list, program)) &&
+    slot.chosen.every(program => isProposable(list, slot.offer, program)) &&
     (tier !== 'safety' || slot.realSafety);
 
 /** A thin or interrupted history is used only when the tier has nothing better. */

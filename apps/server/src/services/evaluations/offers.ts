@@ -15,6 +15,7 @@ import type {Caller} from '../accounts/caller';
 import {loadCatalogue, requireInstitution} from '../catalogue';
 import type {Context} from '../context';
 import {openForecast, type Forecast} from '../prediction/forecast';
+import {tableOf} from '../prediction/line-keys';
 
 const PINYIN = new Intl.Collator('zh');
 
@@ -47,7 +48,8 @@ export const offerOf = (
         programs,
         stage,
     );
-    return {institutionId: id, institutionName: name, line, groups, programs};
+    const latestYear = tableOf(forecast.open, 'institutions').years[0] ?? 0;
+    return {institutionId: id, institutionName: name, line, groups, programs, latestYear};
 };
 
 /** Anyone may draft a list, so the names are free; the chances are not. */

@@ -65,7 +65,7 @@ const chanceFrom = (applicant: Applicant, line: LineRef, history: History): Chan
         tier,
         insufficientData: history.insufficientData,
         flags: flagsOf(history, {
-            farBelow: line.kind === 'programs' && cutsFarBelow(table, line.row),
+            farBelow: cutsFarBelow(tableOf(open, 'programs'), history),
             needsExactRank: inTopBand && !tier && history.averageRank !== null,
         }),
         latest: cutOffOf(history.years[0]!),

@@ -1,10 +1,10 @@
 import {severitySchema, type Advice} from '@college-advisor/contract/evaluation-report';
 import {belowBatchLine} from './batch-line';
+import {institutionLineOnly} from './borrowed-line';
 import {ineligibleElectives, likelyElectiveMismatch} from './electives';
 import {
     exactRankNeeded,
     groupRenumbered,
-    institutionLineOnly,
     noHistory,
     staleHistory,
     thinHistory,

@@ -68,24 +68,3 @@ export const groupRenumbered: Rule = ({slots}) =>
             message: `${names}按往年同号的专业组估算。组号每年重编，请确认今年这个组里还是同样的专业。`,
         }),
     );
-
-/** The institution's line is standing in for a group's or a program's. */
-export const institutionLineOnly: Rule = ({slots, rule}) => {
-    const borrowing = slots.filter(
-        slot => slot.status === 'scored' && slot.basis === 'institution',
-    );
-    if (rule.unit === 'program') {
-        return findingFor(borrowing, names => ({
-            code: 'programMissing',
-            severity: 'warning',
-            title: '还没有选专业',
-            message: `本省一个志愿就是一所院校的一个专业。${names}没有选专业，暂按院校线估算，具体专业可能难得多。`,
-        }));
-    }
-    return findingFor(rule.unit === 'group' ? borrowing : [], names => ({
-        code: 'groupUnknown',
-        severity: 'info',
-        title: '按院校线估算，专业组可能更高',
-        message: `${names}没有对应专业组的往年位次，按院校线估算。你要报的专业组分数线可能更高，个别专业也可能低于院校线，请同时看所选专业的概率。`,
-    }));
-};

@@ -1,6 +1,7 @@
 import {MAX_SLOTS} from '@college-advisor/contract/evaluation';
 import type {Fix} from '@college-advisor/contract/evaluation-report';
 import {formatOverall, formatProbability} from '@college-advisor/contract/probability-text';
+import {hasLapsed} from '../offer';
 import {nameSlots, type ListFacts, type PlacedSlot, type Rule} from './rule';
 
 /** From here up, missing the batch is the thing to lead with. */
@@ -13,6 +14,9 @@ const whyNotSafe = (safest: PlacedSlot, probability: number): string => {
     }
     if (safest.line.label) {
         return `${name}属于${safest.line.label}，另有条件，不能当作保底。`;
+    }
+    if ([safest.line, ...safest.chosen].some(line => hasLapsed(safest.offer, line))) {
+        return `${name}最近没有录取记录，可能已经停招，不能当作保底。`;
     }
     return `${name}看起来稳，但还不能确定有一个你能报、也够得着的专业，不能当作保底。`;
 };

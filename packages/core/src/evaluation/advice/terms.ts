@@ -70,13 +70,14 @@ export const specialAdmission: Rule = ({slots}) =>
         }));
     });
 
+/** A slot that is sure of a program does not depend on its institution's or group's line. */
+const leansOnSuspectLine = ({line, chosen, realSafety}: PlacedSlot): boolean =>
+    [...chosen, realSafety ? null : line].some(each => each?.flags.includes('farBelow'));
+
 export const suspectLine: Rule = ({slots}) =>
-    findingFor(
-        slots.filter(({chosen}) => chosen.some(({flags}) => flags.includes('farBelow'))),
-        names => ({
-            code: 'suspectLine',
-            severity: 'warning',
-            title: '有专业的分数低得反常',
-            message: `${names}里有专业比该校热门专业低很多，可能是未注明的中外合作或异地校区。请核对招生计划和学费，先不要靠它保底。`,
-        }),
-    );
+    findingFor(slots.filter(leansOnSuspectLine), names => ({
+        code: 'suspectLine',
+        severity: 'warning',
+        title: '有分数线低得反常',
+        message: `${names}用到的分数线比该校热门专业低很多，可能是未注明的中外合作或异地校区。请核对招生计划和学费，先不要靠它保底。`,
+    }));
