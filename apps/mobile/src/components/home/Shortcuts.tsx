@@ -6,7 +6,7 @@ import {Text} from '../shared/Text';
 import {Touchable} from '../shared/Touchable';
 
 const SHORTCUTS = [
-    {label: '志愿评估', icon: 'checklist', route: 'EvaluationEditor'},
+    {label: '志愿表', icon: 'checklist', route: 'EvaluationEditor'},
     {label: '大学排名', icon: 'trophy', route: 'Rankings'},
     {label: '学科评估', icon: 'medal', route: 'Disciplines'},
     {label: '批次线', icon: 'chart', route: 'BatchLines'},
