@@ -69,6 +69,19 @@ describe('provincial rules', () => {
             {institutionName: '甲大学', probability: null, latest: {year: 2025, margin: 120}},
             {institutionName: '乙大学', probability: null, latest: {year: 2025, margin: 50}},
         ]);
+        const ranked = await predictFor(await student({...tibet, rank: 900}));
+        expect(codesOf(ranked.body)).toContain('noRankHistory');
+    });
+
+    it('points to the institution view where no program has a line', async () => {
+        await writeFigures(server, {province: '50', lines: [{institution: '甲大学', minRank: 9}]});
+        const {body} = await predictFor(await student({province: '50', rank: 9}), {
+            view: 'programs',
+        });
+        expect(body.notices[0]).toMatchObject({
+            code: 'noData',
+            message: expect.stringContaining('请按院校查看'),
+        });
     });
 
     it("asks for Beijing's junior rank, and never uses the main one there", async () => {

@@ -1,6 +1,7 @@
 import {BATCH_NAMES, TRACK_NAMES} from '@college-advisor/contract/enums';
 import {YEAR_WEIGHTS} from '@college-advisor/core/prediction/formula';
 import type {Histories} from '@college-advisor/core/prediction/market';
+import {tableOf} from './line-keys';
 import type {Facts, Rule} from './notice-rule';
 import {grouped, yearList} from './wording';
 
@@ -31,6 +32,16 @@ const thinLatestYear = ({histories}: Facts) => {
     );
 };
 
+const noData = ({open, profile, province, histories}: Facts) => {
+    if (histories.count > 0) {
+        return null;
+    }
+    const market = `${province.name}${TRACK_NAMES[profile.track]}${BATCH_NAMES[open.batch]}`;
+    return tableOf(open, 'institutions').count > 0
+        ? `${market}只有院校的录取记录，没有分专业的，请按院校查看。`
+        : `还没有${market}的录取记录，暂时无法预测。`;
+};
+
 const trackContinued = ({profile: {track}, province, histories}: Facts) => {
     const earlier = histories.tracks.find(other => other !== track);
     return earlier
@@ -45,13 +56,7 @@ export const DATA_NOTICES: Rule[] = [
         'warning',
         ({open}) => open.sample && '分数线和位次都是示例数据，仅供体验，不能用于真实填报。',
     ],
-    [
-        'noData',
-        'warning',
-        ({open, profile, province, histories}) =>
-            histories.count === 0 &&
-            `还没有${province.name}${TRACK_NAMES[profile.track]}${BATCH_NAMES[open.batch]}的录取记录，暂时无法预测。`,
-    ],
+    ['noData', 'warning', noData],
     [
         'lessReliable',
         'warning',

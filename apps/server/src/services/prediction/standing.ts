@@ -40,7 +40,7 @@ const missesLine = ({market, batch}: OpenMarket, placement: Placement, line: num
 };
 
 /** Whether a rank would be of use: in Tibet hardly any line has one. */
-const goesByRank = (open: OpenMarket): boolean => {
+export const goesByRank = (open: OpenMarket): boolean => {
     const {averageRank, count} = tableOf(open, 'institutions');
     return averageRank.reduce((ranked, rank) => ranked + Math.sign(rank), 0) > count / 2;
 };

@@ -1,6 +1,6 @@
 import {rankAt, rankIsOff} from '@college-advisor/core/prediction/score-table';
 import type {Facts, Rule} from './notice-rule';
-import {belowLineText} from './standing';
+import {belowLineText, goesByRank} from './standing';
 import {grouped} from './wording';
 
 const rankDisagrees = ({open: {market}, standing: {mode, score, rank, rankSource}}: Facts) => {
@@ -36,10 +36,10 @@ export const STUDENT_NOTICES: Rule[] = [
     [
         'noRankHistory',
         'warning',
-        ({standing, histories}) =>
+        ({open, histories}) =>
             histories.count > 0 &&
-            standing.rank === null &&
-            '没有位次数据，无法计算概率，只列出往年最低分高出批次线多少分。',
+            !goesByRank(open) &&
+            '往年的记录大多没有位次，无法计算概率，只列出最低分和高出批次线多少分。',
     ],
     [
         'exactRankNeeded',
