@@ -79,7 +79,7 @@ export const BACHELOR_PROGRAMS: Record<string, ProgramFamily[]> = {
         ['环境科学与工程类', '082502 环境工程', SCIENCES],
         ['生物医学工程类', '082601 生物医学工程', SCIENCES],
         ['食品科学与工程类', '082701 食品科学与工程', SCIENCES],
-        ['建筑类', '082801 建筑学 082802 城乡规划', null, FIVE_YEARS],
+        ['建筑类', '082801 建筑学 082802 城乡规划', ANY, FIVE_YEARS],
     ],
     农学: [
         ['植物生产类', '090101 农学 090102 园艺', SCIENCES],

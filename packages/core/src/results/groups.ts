@@ -25,18 +25,16 @@ const groupAmong = (
     rank: number,
     inTopBand: boolean,
 ): number => {
-    const start = row * BOUNDS;
-    if (rank <= boundaries[start]!) {
-        return 0;
+    // The tier is the number of boundaries passed. Counting has no branch to mispredict, which
+    // makes it several times faster than searching.
+    let tier = 0;
+    for (let at = row * BOUNDS, end = at + BOUNDS; at < end; at++) {
+        tier += +(rank > boundaries[at]!);
     }
-    if (histories.averageRank[row] === 0 || (inTopBand && cutsInsideBand(histories, row, rank))) {
-        return UNRATED;
-    }
-    let tier = BOUNDS;
-    while (rank <= boundaries[start + tier - 1]!) {
-        tier--;
-    }
-    return tier;
+    const unrated =
+        histories.averageRank[row] === 0 ||
+        (inTopBand && tier > 0 && cutsInsideBand(histories, row, rank));
+    return unrated ? UNRATED : tier;
 };
 
 /** The formula's tier, found from the stored boundaries without evaluating it. */
