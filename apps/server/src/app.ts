@@ -8,6 +8,7 @@ import {forbidCaching, revalidateByEtag} from './plugins/caching';
 import {refuseUnknownRoute, replyWithError} from './plugins/errors';
 import {parseJsonBodies} from './plugins/json-body';
 import {loggerOptions} from './plugins/logging';
+import {tidyQueries} from './plugins/query';
 import {serveWebApp} from './plugins/web-app';
 import {CATALOGUE_ROUTES, PERSONAL_ROUTES} from './routes';
 import type {Context} from './services/context';
@@ -27,6 +28,7 @@ export const buildApp = async (context: Context, webRoot?: string): Promise<Fast
     app.setErrorHandler(replyWithError);
     app.setNotFoundHandler(refuseUnknownRoute);
     parseJsonBodies(app);
+    tidyQueries(app);
     await app.register(fastifyCompress, {
         encodings: ['gzip'],
         zlibOptions: {level: 3},

@@ -43,6 +43,8 @@ const names = async query => (await search(query)).body.items.map(row => row.nam
 describe('GET /institutions', () => {
     it.each([
         ['regions=yangtzeDelta&badges=985', ['云杉理工大学']],
+        ['region=yangtzeDelta&badge=985,211', ['云杉理工大学']],
+        ['province=32&level=junior&cities=&minScore=&maxScore=', ['云杉职业学院']],
         ['regions=greaterBay', ['西云杉学院']],
         ['provinces=44&provinces=51&badges=private', ['云杉理工大学成都学院', '云杉学院']],
         ['cities=无锡市', ['云杉职业学院']],
