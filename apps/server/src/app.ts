@@ -31,7 +31,7 @@ export const buildApp = async (context: Context, webRoot?: string): Promise<Fast
     tidyQueries(app);
     await app.register(fastifyCompress, {
         encodings: ['gzip'],
-        zlibOptions: {level: 3},
+        zlibOptions: {level: 1},
         globalDecompression: false,
     });
     await serveApiReference(app);

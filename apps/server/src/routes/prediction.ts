@@ -11,7 +11,12 @@ import type {Routes} from './api';
 export const predictionRoutes: Routes = (api, context) => {
     api.post(
         '/predict',
-        {schema: {body: predictRequestSchema, response: {200: predictionSchema}}},
+        {
+            schema: {body: predictRequestSchema, response: {200: predictionSchema}},
+            // The busiest reply, and one with nothing private in it: checking its hundred rows
+            // against the schema again would cost a tenth of the request.
+            serializerCompiler: () => JSON.stringify,
+        },
         ({caller, body}) => predict(context, caller, body),
     );
     api.get(

@@ -1,3 +1,4 @@
+/* eslint-disable no-bitwise -- this is the hot loop of every prediction */
 import {TIERS, type ScoreMode} from '@college-advisor/contract/enums';
 import {cutsInsideBand} from '../prediction/histories';
 import type {Histories} from '../prediction/market';
@@ -18,6 +19,12 @@ export interface Position {
     inTopBand: boolean;
 }
 
+/** Keeps a rank, even an infinite one, a small integer, which `passed` needs. */
+const bounded = (rank: number): number => Math.min(rank, 2 ** 30) | 0;
+
+/** 1 when the rank is worse than the boundary, else 0: the sign bit of their difference. */
+const passed = (boundary: number, rank: number): number => (boundary - rank) >>> 31;
+
 const groupAmong = (
     histories: Histories,
     boundaries: Uint32Array,
@@ -25,12 +32,16 @@ const groupAmong = (
     rank: number,
     inTopBand: boolean,
 ): number => {
-    // The tier is the number of boundaries passed. Counting has no branch to mispredict, which
-    // makes it several times faster than searching.
-    let tier = 0;
-    for (let at = row * BOUNDS, end = at + BOUNDS; at < end; at++) {
-        tier += +(rank > boundaries[at]!);
-    }
+    // The tier is the number of its six boundaries that the rank has passed. Written out, the sum
+    // has no branch to mispredict; a loop or a search takes half as long again.
+    const at = row * BOUNDS;
+    const tier =
+        passed(boundaries[at]!, rank) +
+        passed(boundaries[at + 1]!, rank) +
+        passed(boundaries[at + 2]!, rank) +
+        passed(boundaries[at + 3]!, rank) +
+        passed(boundaries[at + 4]!, rank) +
+        passed(boundaries[at + 5]!, rank);
     const unrated =
         histories.averageRank[row] === 0 ||
         (inTopBand && tier > 0 && cutsInsideBand(histories, row, rank));
@@ -41,7 +52,7 @@ const groupAmong = (
 export const groupAt = (histories: Histories, row: number, {rank, mode, inTopBand}: Position) =>
     rank === null
         ? UNRATED
-        : groupAmong(histories, histories.boundaries[mode], row, rank, inTopBand);
+        : groupAmong(histories, histories.boundaries[mode], row, bounded(rank), inTopBand);
 
 /**
  * The group at each place of a strategy's order, and each group's total. This one pass over tens of
@@ -54,13 +65,14 @@ export const assignGroups = (
     {rank, mode, inTopBand}: Position,
 ) => {
     const boundaries = histories.boundaries[mode];
+    const own = bounded(rank ?? 0);
     const groups = new Uint8Array(places.length);
     const totals = new Uint32Array(LEFT_OUT + 1);
     for (let row = 0; row < places.length; row++) {
         let group = LEFT_OUT;
         if (selection[row]) {
             group =
-                rank === null ? UNRATED : groupAmong(histories, boundaries, row, rank, inTopBand);
+                rank === null ? UNRATED : groupAmong(histories, boundaries, row, own, inTopBand);
         }
         groups[places[row]!] = group;
         totals[group]!++;
