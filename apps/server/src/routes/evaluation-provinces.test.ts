@@ -100,6 +100,16 @@ describe('POST /evaluations/proposal', () => {
         );
     });
 
+    it('prefers a known institution to an unverified name', async () => {
+        const lines = [
+            {institution: '郑大', minRank: 20_000},
+            {institution: '郑州大学', minRank: 21_000},
+        ].flatMap(line => [line, {...line, programName: '法学'}]);
+        const {user} = await listWorkbench(server, {province: '50', lines});
+        const {body} = await user.post('/evaluations/proposal', {batch: 'bachelor', count: 1});
+        expect(body.slots).toMatchObject([{institutionName: '郑州大学'}]);
+    });
+
     it("keeps the student's own slots in their order, and obeys the filters", async () => {
         const slots = [await henan.slot('梯5大学'), await henan.slot('梯1大学')];
         const proposal = await propose({count: 4, slots, filters: {cities: ['洛阳']}});

@@ -15,6 +15,7 @@ const id = await writeFigures(server, {
         西云杉学院: {province: '44', city: '深圳', type: '师范', alumni: json(['李白', '杜甫'])},
         云杉学院: {province: '44', city: '汕头', ownership: 'private', academicians: 0},
         云杉职业学院: {province: '32', city: '无锡', level: 'junior', badges: json(['doubleHigh'])},
+        微郑州大学: {},
         '100%_学院': {photos: json(['https://a.example/1.jpg', 'http://a.example/2.jpg', 'x'])},
     },
     lines: [
@@ -41,6 +42,11 @@ const search = (query, caller = user) => caller.get(`/institutions?${new URLSear
 const names = async query => (await search(query)).body.items.map(row => row.name);
 
 describe('GET /institutions', () => {
+    it('leaves a misprint out of the search for the real name, but finds it by its own', async () => {
+        expect(await names('keyword=郑州大学')).toEqual(['郑州大学']);
+        expect(await names('keyword=微郑州')).toEqual(['微郑州大学']);
+    });
+
     it.each([
         ['regions=yangtzeDelta&badges=985', ['云杉理工大学']],
         ['region=yangtzeDelta&badge=985,211', ['云杉理工大学']],

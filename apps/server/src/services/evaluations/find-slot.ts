@@ -10,6 +10,7 @@ import {restrictionOf} from '@college-advisor/core/evaluation/restriction';
 import {scoreSlot, type ScoredSlot} from '@college-advisor/core/evaluation/score-slot';
 import {foldForSearch, keywordMatcher} from '@college-advisor/core/institution-filter';
 import {TIER_FLOORS} from '@college-advisor/core/prediction/tiers';
+import {isUnverified} from '../institutions/unverified';
 import {hasDoubtfulElectives} from './doubtful-electives';
 import {offerOf} from './offers';
 import {viewFor, type ScoredList} from './read-list';
@@ -55,10 +56,18 @@ const suits = (list: ScoredList, slot: ScoredSlot, tier: Tier): boolean =>
     slot.chosen.every(program => isProposable(list, slot.offer, program)) &&
     (tier !== 'safety' || slot.realSafety);
 
-/** A thin or interrupted history is used only when the tier has nothing better. */
-const doubts = (row: ResultRow): number =>
-    Number(row.flags.includes('absentLatestYear')) * 2 +
-    Number(row.insufficientData || row.flags.includes('swings'));
+/**
+ * A thin or interrupted history is used only when the tier has nothing better. So is an unverified
+ * name, which may be a second spelling of an institution that is on the list already.
+ */
+const doubts = ({forecast}: ScoredList, row: ResultRow): number => {
+    const institution = forecast.open.catalogue.institutions.get(row.institutionId);
+    return (
+        Number(!institution || isUnverified(institution.row)) * 4 +
+        Number(row.flags.includes('absentLatestYear')) * 2 +
+        Number(row.insufficientData || row.flags.includes('swings'))
+    );
+};
 
 /** Finds a tier's first choice, in the strategy's order, at an institution not yet on the list. */
 export const slotFinder = (list: ScoredList, strategy: Strategy, filters: ResultFilters) => {
@@ -74,7 +83,7 @@ export const slotFinder = (list: ScoredList, strategy: Strategy, filters: Result
             .filter(isPlainChoice)
             .filter(row => !stage || !row.stage || row.stage === stage)
             .filter(row => !taken.some(({offer}) => offer.institutionId === row.institutionId))
-            .sort((a, b) => doubts(a) - doubts(b));
+            .sort((a, b) => doubts(list, a) - doubts(list, b));
         for (const row of rows) {
             const slot = slotFromRow(list, row, tier, filters);
             if (suits(list, slot, tier)) {

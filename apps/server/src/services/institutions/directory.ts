@@ -14,6 +14,7 @@ import {cachedWithCatalogue} from '../data-cache';
 import {loadPrestigeOrder} from '../ratings/orders';
 import {byChineseName, byProminence} from './prominence';
 import {SHORT_NAMES} from './short-names';
+import {isUnverified} from './unverified';
 
 export interface OtherName {
     folded: string;
@@ -23,7 +24,6 @@ export interface OtherName {
 
 /** An institution with everything that a search can ask about it. */
 export interface DirectoryEntry extends Searchable {
-    /** Known only as a name in a table of figures, where it may be a misprint. */
     unverified: boolean;
     foldedName: string;
     otherNames: OtherName[];
@@ -66,15 +66,14 @@ export const loadDirectory = cachedWithCatalogue(async context => {
     const firstClass = groupBy(await listFirstClassNames(context.db), row => row.institutionId);
     const doubleHigh = groupBy(await listDoubleHighGroups(context.db), row => row.institutionId);
     const entries = [...institutions.values()].map((institution): DirectoryEntry => {
-        const {id, name, alumni, doubleHighTier, moeCode, parentId, province, city} =
-            institution.row;
+        const {id, name, alumni, doubleHighTier} = institution.row;
         const otherNames = otherNamesOf(institution);
         const groups = doubleHigh.get(id) ?? [];
         // No spread: V8 would give each entry a shape of its own, and every search would crawl.
         return {
             summary: institution.summary,
             searchText: [foldForSearch(name), ...otherNames.map(({folded}) => folded)].join('\n'),
-            unverified: !moeCode && !(parentId ? city : province),
+            unverified: isUnverified(institution.row),
             foldedName: foldForSearch(name),
             otherNames,
             traitText: traitTextOf(institution),

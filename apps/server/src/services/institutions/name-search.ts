@@ -15,7 +15,16 @@ export const findInstitutions = (
     const closeness = ({foldedName, otherNames}: DirectoryEntry) =>
         foldedName === typed ? 2 : Number(otherNames.some(({folded}) => folded === typed));
     const found = [...entries].filter(institutionMatcher(filters));
-    return typed ? found.sort((a, b) => closeness(b) - closeness(a)) : found;
+    if (!typed) {
+        return found;
+    }
+    // Scanned tables hold names with a stray character in front: 微郑州大学.
+    const isDebris = ({unverified, foldedName}: DirectoryEntry) =>
+        unverified && foldedName.indexOf(typed) > 0;
+    const named = found.some(entry => !entry.unverified && entry.foldedName === typed);
+    return found
+        .filter(entry => !(named && isDebris(entry)))
+        .sort((a, b) => closeness(b) - closeness(a));
 };
 
 /** Names the former, short or English name that a keyword matched, if the name itself did not. */
