@@ -134,6 +134,6 @@ describe('advice', () => {
         const slots = [await slot('保底大学')];
         const {body} = await low.post('/evaluations', {batch: 'bachelor', slots});
         expect(body).toMatchObject({overall: null, verdict: 'danger'});
-        expect(body.advice[0].message).toContain(`${named}低于 2027 年本批次控制线 450 分`);
+        expect(body.advice[0].message).toContain(`${named}低于 2027 年的批次线 450 分`);
     });
 });

@@ -23,7 +23,7 @@ export const proposeList = async (
     requireVip(caller, '帮我填');
     const forecast = await openForecast(context, caller, batch);
     if (forecast.standing.belowBatchLine) {
-        throw new Refusal('conflict', '分数未到这一批次的控制线，请改填下一批次');
+        throw new Refusal('conflict', '成绩未到批次线，请改填下一批次');
     }
     const list = readList(forecast, await loadCatalogue(context), kept);
     const find = slotFinder(list, strategy, filters);

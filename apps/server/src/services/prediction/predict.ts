@@ -49,7 +49,7 @@ const whatIf = ({open: {market}, standing, batch}: Forecast, results: Results): 
 const explainHitRates = (year: number): Notice => ({
     code: 'hitRates' satisfies NoticeCode,
     level: 'info',
-    message: `回测：只用更早的记录预测 ${year} 年，再与当年实际的投档线对照。它按实际位次计算，不含估分的偏差。`,
+    message: `用往年结果检验：只用更早的记录预测 ${year} 年，再与当年实际的投档线对照。它按实际位次计算，不含估分的偏差。`,
 });
 
 const stagesOf = ({open}: Forecast, {view}: PredictRequest) =>

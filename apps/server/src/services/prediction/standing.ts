@@ -26,7 +26,7 @@ const askForRank = ({market}: OpenMarket, reason: RankReason): string => {
 };
 
 export const belowLineText = ({batch}: OpenMarket, {score, batchLine}: Standing): string =>
-    `${score === null ? '这个位次' : `${score} 分`}低于 ${batchLine?.year} 年${BATCH_NAMES[batch]}控制线（${batchLine?.score} 分）`;
+    `${score === null ? '这个位次' : `${score} 分`}低于 ${batchLine?.year} 年${BATCH_NAMES[batch]}的批次线（${batchLine?.score} 分）`;
 
 /** Goes by the score or, where only a rank was given, by the exam year's own table. */
 const missesLine = ({market, batch}: OpenMarket, placement: Placement, line: number): boolean => {

@@ -31,7 +31,7 @@ export const STUDENT_NOTICES: Rule[] = [
         ({open, standing}) =>
             !standing.belowBatchLine &&
             (standing.score ?? Infinity) < (standing.batchLine?.score ?? 0) &&
-            `${belowLineText(open, standing)}。达不到当年的控制线就不能填报这个批次。`,
+            `${belowLineText(open, standing)}。达不到当年的批次线就不能填报这个批次。`,
     ],
     [
         'noRankHistory',

@@ -5,7 +5,7 @@ export const belowBatchLine: Rule = ({student, slots, missedBatchLine}) => {
         return [];
     }
     const result = student.score === null ? '你的位次' : `${student.score} 分`;
-    const line = `${missedBatchLine.year} 年本批次控制线 ${missedBatchLine.score} 分`;
+    const line = `${missedBatchLine.year} 年的批次线 ${missedBatchLine.score} 分`;
     const barred = slots.some(slot => slot.status === 'belowBatchLine');
     return findingFor(slots, names => ({
         code: 'belowBatchLine',
