@@ -72,7 +72,7 @@ test('a row opens its analysis, and goes on the list from there', async ({app, p
     await app.open(RANKED_VIP);
     await page.getByRole('radio', {name: '按专业'}).click();
     await app.text('法学', {exact: true}).click();
-    await expect(page.getByRole('img', {name: '投档概率 92%'})).toBeVisible();
+    await expect(page.getByRole('img', {name: '过线概率 92%'})).toBeVisible();
     await expect(page.getByRole('img', {name: /历年位次对比.*2025 15,000/})).toBeVisible();
     await app.expectAccessible();
     await page.getByRole('button', {name: '将复旦大学 法学加入志愿表'}).click();

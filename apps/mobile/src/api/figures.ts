@@ -1,7 +1,10 @@
 import {
     batchLinesSchema,
+    scoreRanksSchema,
     type BatchLines,
     type BatchLinesQuery,
+    type ScoreRankQuery,
+    type ScoreRanks,
 } from '@college-advisor/contract/figures';
 import {api} from './base-api';
 
@@ -15,7 +18,10 @@ const figuresApi = api.injectEndpoints({
                 offline: true,
             }),
         }),
+        scoreRanks: build.query<ScoreRanks, ScoreRankQuery>({
+            query: params => ({url: '/score-rank', params, schema: scoreRanksSchema}),
+        }),
     }),
 });
 
-export const {useBatchLinesQuery} = figuresApi;
+export const {useBatchLinesQuery, useScoreRanksQuery} = figuresApi;

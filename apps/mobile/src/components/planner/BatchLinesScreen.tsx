@@ -2,8 +2,10 @@ import {TRACK_NAMES} from '@college-advisor/contract/enums';
 import type {BatchLines} from '@college-advisor/contract/figures';
 import {PROVINCES} from '@college-advisor/contract/provinces';
 import {useBatchLinesQuery} from '../../api/figures';
-import {useProfile} from '../../app/hooks';
+import {useAppNavigation, useProfile} from '../../app/hooks';
 import {formatNumber} from '../../utils/format';
+import {groupBy} from '../../utils/group-by';
+import {Button} from '../shared/Button';
 import {Card} from '../shared/Card';
 import {EmptyState} from '../shared/EmptyState';
 import {ListRow} from '../shared/ListRow';
@@ -12,9 +14,41 @@ import {QueryState} from '../shared/QueryState';
 import {Screen} from '../shared/Screen';
 import {Text} from '../shared/Text';
 
+type Line = BatchLines['items'][number];
+
+const headingOf = ({year, track}: Line) => `${year} 年 · ${TRACK_NAMES[track]}`;
+
+const YearCard = ({title, lines}: {title: string; lines: Line[]}) => {
+    const navigation = useAppNavigation();
+    // A line has a rank only where its year has a score table.
+    const ranked = lines.find(({rank}) => rank !== null);
+    const table = ranked && (
+        <Button
+            variant="text"
+            compact
+            label="一分一段表"
+            accessibilityLabel={`${ranked.year} 年一分一段表`}
+            onPress={() =>
+                navigation.navigate('ScoreRanks', {year: ranked.year, track: ranked.track})
+            }
+        />
+    );
+    return (
+        <Card title={title} right={table} flush>
+            {lines.map(({batchName, score, rank}, at) => (
+                <ListRow
+                    key={at}
+                    title={batchName}
+                    detail={rank === null ? undefined : `${formatNumber(rank)} 人过线`}
+                    figure={{value: `${score} 分`}}
+                    last={at === lines.length - 1}
+                />
+            ))}
+        </Card>
+    );
+};
+
 const Years = ({items, sample}: BatchLines) => {
-    const heading = ({year, track}: BatchLines['items'][number]) =>
-        `${year} 年 · ${TRACK_NAMES[track]}`;
     if (items.length === 0) {
         return (
             <EmptyState
@@ -28,22 +62,10 @@ const Years = ({items, sample}: BatchLines) => {
         <>
             <SampleNotice sample={sample} />
             <Text variant="caption" color="secondary">
-                批次线是填报一个批次的最低分数。特殊类型招生控制线用于强基计划、高校专项等，常被当作原来的一本线。
+                批次线（省控线）是填报一个批次的最低分数。特殊类型招生控制线用于强基计划、高校专项等，常被当作原来的一本线。
             </Text>
-            {[...new Set(items.map(heading))].map(title => (
-                <Card key={title} title={title} flush>
-                    {items
-                        .filter(line => heading(line) === title)
-                        .map(({batchName, score, rank}, at, lines) => (
-                            <ListRow
-                                key={at}
-                                title={batchName}
-                                detail={rank === null ? undefined : `${formatNumber(rank)} 人过线`}
-                                figure={{value: `${score} 分`}}
-                                last={at === lines.length - 1}
-                            />
-                        ))}
-                </Card>
+            {[...groupBy(items, headingOf)].map(([title, lines]) => (
+                <YearCard key={title} title={title} lines={lines} />
             ))}
         </>
     );

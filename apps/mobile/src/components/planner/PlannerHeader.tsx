@@ -12,21 +12,30 @@ import {TierStrip} from './TierStrip';
 import {usePlanner} from './use-planner';
 import {WhatIfLines} from './WhatIfLines';
 
+const UNDER_THE_LINE = ['belowBatchLine', 'belowPastBatchLine'];
+
 interface Props {
-    /** The latest answer, kept while the next one loads so that nothing jumps. */
     prediction?: Prediction;
+    blank: boolean;
     rankRequest?: string;
 }
 
-export const PlannerHeader = ({prediction, rankRequest}: Props) => {
-    const {batch, view} = usePlanner().request;
+export const PlannerHeader = ({prediction, blank, rankRequest}: Props) => {
+    const {request, change} = usePlanner();
+    const {batch, view} = request;
     const navigation = useAppNavigation();
     const notices = prediction?.notices ?? [];
+    const underBachelorLine =
+        batch === 'bachelor' && notices.some(({code}) => UNDER_THE_LINE.includes(code));
     const hasRecords = prediction !== undefined && prediction.yearsUsed.length > 0;
     return (
         <>
             <BandOverlap>
-                <StandingCard batch={batch} standing={prediction?.standing} request={rankRequest}>
+                <StandingCard
+                    batch={batch}
+                    standing={prediction?.standing}
+                    blank={blank}
+                    request={rankRequest}>
                     {hasRecords && prediction.rank !== null ? (
                         <>
                             <TierStrip tiers={prediction.tiers} view={view} />
@@ -38,6 +47,13 @@ export const PlannerHeader = ({prediction, rankRequest}: Props) => {
             <View style={styles.below}>
                 <ScopeChips />
                 <Warnings notices={notices} />
+                {underBachelorLine && (
+                    <Button
+                        variant="secondary"
+                        label="看看专科批能上哪些"
+                        onPress={() => change({batch: 'junior'})}
+                    />
+                )}
                 <View style={styles.notes}>
                     <View style={styles.fill}>
                         <Explanations notices={notices} />

@@ -2,8 +2,6 @@ import type {Prediction, ResultRow} from '@college-advisor/contract/prediction';
 import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {toApiError} from '../../api/errors';
-import {usePredictionQuery} from '../../api/prediction';
 import {useAppNavigation} from '../../app/hooks';
 import {useListCount} from '../../app/useAddToList';
 import {spacing} from '../../config/theme';
@@ -19,6 +17,7 @@ import {NoResults} from './NoResults';
 import {PlannerHeader} from './PlannerHeader';
 import {ResultRowView, rowKey} from './ResultRowView';
 import {usePlanner} from './use-planner';
+import {usePrediction} from './use-prediction';
 
 type Item = {key: string; last?: boolean} & (
     {kind: 'heading' | 'footer'; group: Group} | {kind: 'row'; row: ResultRow}
@@ -49,12 +48,10 @@ export const PlannerScreen = () => {
     const navigation = useAppNavigation();
     const {request} = usePlanner();
     const {batch, view} = request;
-    const query = usePredictionQuery(request);
-    const refresh = usePullToRefresh(query.refetch);
+    const {query, latest, blank, rankRequest} = usePrediction();
+    const refresh = usePullToRefresh(blank ? undefined : query.refetch);
     const listed = useListCount(batch);
-    const failure = query.error ? toApiError(query.error) : undefined;
-    const rankRequest = failure?.code === 'rankRequired' ? failure.message : undefined;
-    const current = failure ? undefined : query.currentData;
+    const current = query.currentData;
     const items = useMemo(() => (current ? itemsOf(current) : []), [current]);
     const openList = () => navigation.navigate('EvaluationEditor', {batch});
 
@@ -72,13 +69,10 @@ export const PlannerScreen = () => {
                 keyboardShouldPersistTaps="handled"
                 maintainVisibleContentPosition={{disabled: true}}
                 ListHeaderComponent={
-                    <PlannerHeader
-                        prediction={failure ? undefined : query.data}
-                        rankRequest={rankRequest}
-                    />
+                    <PlannerHeader prediction={latest} blank={blank} rankRequest={rankRequest} />
                 }
                 ListEmptyComponent={
-                    rankRequest ? (
+                    blank || rankRequest ? (
                         <EmptyState
                             icon="target"
                             title="看看能上哪些大学"

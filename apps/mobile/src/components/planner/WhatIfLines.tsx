@@ -19,12 +19,12 @@ export const WhatIfLines = ({prediction, view}: {prediction: Prediction; view: R
                 const change = safeCount(totals) - now;
                 const effect =
                     change === 0
-                        ? '不变'
-                        : `${change > 0 ? '多' : '少'} ${countText(Math.abs(change), view)}`;
+                        ? '的数量不变'
+                        : `${change > 0 ? '共增加' : '共减少'} ${countText(Math.abs(change), view)}`;
                 return (
                     <Text key={points} variant="caption" color="secondary">
-                        {points > 0 ? '多' : '少'}考 {Math.abs(points)} 分：位次约{' '}
-                        {formatNumber(rank)}，保底和较稳{effect}
+                        {points > 0 ? '多' : '少'}考 {Math.abs(points)} 分：位次{' '}
+                        {formatNumber(rank)}，保底、较稳{effect}
                     </Text>
                 );
             })}

@@ -41,4 +41,4 @@ export const countText = (count: number, view: ResultView): string =>
     `${formatNumber(count)} ${view === 'programs' ? '个' : '所'}`;
 
 export const hitRateText = ({year, cases, hits}: HitRate): string =>
-    `${year} 年回测：这一档 ${formatNumber(cases)} 次中 ${hits === cases ? '全部' : `${formatProbability(hits / cases)} `}过线`;
+    `用 ${year} 年结果检验：这一档${hits === cases ? '全部' : ` ${formatProbability(hits / cases)} `}过线（${formatNumber(cases)} 例）`;

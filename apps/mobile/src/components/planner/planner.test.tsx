@@ -41,7 +41,7 @@ test('acceptance 5: prestige first reorders rows within their tiers only', async
     await press('实际成绩');
     await typeInto('全省位次', '12000');
     await press('开始预测');
-    await screen.findByText('2027 年位次');
+    await screen.findByText('2027 年河南物理类位次');
     expect(universitiesIn('safety')).toEqual(['南京大学', '浙江大学']);
     expect(universitiesIn('fairlySafe')).toEqual(['武汉大学', '复旦大学']);
 
@@ -116,6 +116,35 @@ test('batch lines are listed by year', async () => {
     await press('历年批次线');
     expect(await screen.findByText('2025 年 · 物理类')).toBeOnTheScreen();
     expect(screen.getByText('29,300 人过线')).toBeOnTheScreen();
+});
+
+test("a year's score table gives the rank of a score", async () => {
+    await app.open({...RANKED_VIP, screen: 'BatchLines'});
+    await press('2026 年一分一段表');
+    await typeInto('输入分数，查位次', '580');
+    expect(await screen.findByText('14,000')).toBeOnTheScreen();
+    await typeInto('输入分数，查位次', '100');
+    expect(await screen.findByText(/这张表收录了 400 到/)).toBeOnTheScreen();
+});
+
+test('a student without a score gets the form at once, with no figures to wait for', async () => {
+    await app.open({profile: {}, screen: 'Home'});
+    await app.setOffline(true);
+    await press('看看能上哪些大学');
+    expect(await screen.findByLabelText('预估分数')).toBeOnTheScreen();
+    expect(screen.queryByText('—')).toBeNull();
+});
+
+test('a score under the bachelor line leads to the junior batch', async () => {
+    await app.open({profile: {estScore: 405}, screen: 'Planner'});
+    await press('看看专科批能上哪些');
+    expect(await screen.findByRole('radio', {name: '专科批'})).toBeChecked();
+});
+
+test("a free user can look up the rows' words", async () => {
+    await app.open({profile: {estScore: 600}, screen: 'Planner'});
+    await press('说明与名词');
+    expect(await screen.findByText('大小年')).toBeOnTheScreen();
 });
 
 test('without a connection no result is shown', async () => {

@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {useAppNavigation} from '../../app/hooks';
 import type {ListChoice} from '../../app/slices/listDraft';
 import {useAddToList} from '../../app/useAddToList';
 import {colors} from '../../config/theme';
@@ -18,15 +19,18 @@ export const AddToListButton = ({choice, variant = 'icon'}: Props) => {
     const name = [choice.institutionName, choice.program?.name].filter(Boolean).join(' ');
     const label = listed ? `${name}已在志愿表` : `将${name}加入志愿表`;
     const icon = listed ? 'check' : 'plus';
+    const navigation = useAppNavigation();
+    const openList = () =>
+        navigation.navigate('EvaluationEditor', {batch: choice.batch}, {pop: true});
     const onPress = () => showToast(add());
 
     return variant === 'wide' ? (
         <Button
             variant={listed ? 'secondary' : 'primary'}
             icon={icon}
-            label={listed ? '已在志愿表' : '加入志愿表'}
-            accessibilityLabel={label}
-            onPress={onPress}
+            label={listed ? '已加入，查看志愿表' : '加入志愿表'}
+            accessibilityLabel={listed ? undefined : label}
+            onPress={listed ? openList : onPress}
         />
     ) : (
         <Touchable aria-label={label} onPress={onPress} style={styles.target}>

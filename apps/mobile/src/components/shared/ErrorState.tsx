@@ -3,12 +3,13 @@ import {useAppNavigation} from '../../app/hooks';
 import {EmptyState} from './EmptyState';
 
 /** Stands where a VIP feature would be. `reason` reads like 院校对比是 VIP 功能. */
-export const VipGate = ({reason}: {reason: string}) => {
+export const VipGate = ({reason, message}: {reason: string; message?: string}) => {
     const navigation = useAppNavigation();
     return (
         <EmptyState
             icon="crown"
             title={reason}
+            message={message}
             action={{label: '开通 VIP', onPress: () => navigation.navigate('Paywall', {reason})}}
         />
     );

@@ -11,18 +11,20 @@ interface Props {
 /** Up to four key figures above their captions. */
 export const SummaryCard = ({figures, children}: PropsWithChildren<Props>) => (
     <View style={styles.card}>
-        <View style={styles.figures}>
-            {figures.map(({label, value}) => (
-                <View key={label} accessible style={styles.figure}>
-                    <Text variant="figure" color="accent" align="center">
-                        {typeof value === 'number' ? formatNumber(value) : (value ?? DASH)}
-                    </Text>
-                    <Text variant="caption" color="secondary" align="center">
-                        {label}
-                    </Text>
-                </View>
-            ))}
-        </View>
+        {figures.length > 0 && (
+            <View style={styles.figures}>
+                {figures.map(({label, value}) => (
+                    <View key={label} accessible style={styles.figure}>
+                        <Text variant="figure" color="accent" align="center">
+                            {typeof value === 'number' ? formatNumber(value) : (value ?? DASH)}
+                        </Text>
+                        <Text variant="caption" color="secondary" align="center">
+                            {label}
+                        </Text>
+                    </View>
+                ))}
+            </View>
+        )}
         {children}
     </View>
 );

@@ -1,6 +1,7 @@
 import {AnalysisScreen} from '../../components/planner/AnalysisScreen';
 import {BatchLinesScreen} from '../../components/planner/BatchLinesScreen';
 import {PlannerScreen} from '../../components/planner/PlannerScreen';
+import {ScoreRanksScreen} from '../../components/planner/ScoreRanksScreen';
 import {TierScreen} from '../../components/planner/TierScreen';
 import type {Screens} from '../../config/routes/root';
 
@@ -9,4 +10,5 @@ export const plannerScreens: Screens = {
     Tier: TierScreen,
     Analysis: AnalysisScreen,
     BatchLines: BatchLinesScreen,
+    ScoreRanks: ScoreRanksScreen,
 };

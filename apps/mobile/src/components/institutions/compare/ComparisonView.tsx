@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useProfile} from '../../../app/hooks';
 import {spacing} from '../../../config/theme';
+import {cohortName} from '../../../utils/cohort-name';
 import {DASH} from '../../../utils/format';
 import {OfferingSource} from '../../shared/catalogue/OfferingSource';
 import {SectionedList} from '../../shared/catalogue/SectionedList';
@@ -11,7 +12,6 @@ import {SampleNotice} from '../../shared/Notice';
 import {optionsOf} from '../../shared/options';
 import {Text} from '../../shared/Text';
 import {UnderlineTabs} from '../../shared/UnderlineTabs';
-import {cohortName} from '../line-text';
 import {
     BY_CATEGORY,
     gradesTable,

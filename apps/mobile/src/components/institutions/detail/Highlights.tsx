@@ -2,11 +2,11 @@ import type {InstitutionDetail} from '@college-advisor/contract/institution-deta
 import {useInstitutionTrendQuery} from '../../../api/institution-scores';
 import {useProfile} from '../../../app/hooks';
 import type {InstitutionTab} from '../../../config/routes/institutions';
+import {cohortName} from '../../../utils/cohort-name';
 import {formatNumber, joinDetails} from '../../../utils/format';
 import {Card} from '../../shared/Card';
 import {ListRow} from '../../shared/ListRow';
 import {latestRankings, rankText} from '../../shared/ratings/ranking-text';
-import {cohortName} from '../line-text';
 import type {PageProps} from './TabPage';
 
 interface Highlight {

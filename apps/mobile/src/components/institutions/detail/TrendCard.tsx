@@ -4,11 +4,11 @@ import {PROVINCES} from '@college-advisor/contract/provinces';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useProfile} from '../../../app/hooks';
 import {spacing} from '../../../config/theme';
+import {cohortName} from '../../../utils/cohort-name';
 import {formatNumber} from '../../../utils/format';
 import {Card} from '../../shared/Card';
 import {LineChart} from '../../shared/LineChart';
 import {Text} from '../../shared/Text';
-import {cohortName} from '../line-text';
 
 type Year = ScoreTrend['years'][number];
 
@@ -16,7 +16,7 @@ const COLUMNS: [head: string, textOf: (year: Year) => string][] = [
     ['年份', ({year}) => `${year}`],
     ['最低分', ({minScore}) => formatNumber(minScore)],
     ['最低位次', ({minRank}) => formatNumber(minRank)],
-    ['省控线', ({batchLine}) => formatNumber(batchLine)],
+    ['批次线', ({batchLine}) => formatNumber(batchLine)],
 ];
 
 /** Laid out by column, so that each is as wide as its text needs at any size. */
@@ -70,7 +70,7 @@ export const TrendCard = ({trend: {years, batch, derived}}: {trend: ScoreTrend})
                     series={[
                         {label: '院校最低分', values: years.map(({minScore}) => minScore)},
                         {
-                            label: '省控线',
+                            label: '批次线',
                             values: years.map(({batchLine}) => batchLine),
                             dashed: true,
                         },
@@ -79,9 +79,9 @@ export const TrendCard = ({trend: {years, batch, derived}}: {trend: ScoreTrend})
             )}
             <YearTable years={years} />
             <Text variant="caption" color="secondary">
-                省控线是填报这个批次的门槛。跨年比较请看位次。
+                批次线（省控线）是填报这个批次的门槛。跨年比较请看位次。
                 {continued ? `${firstNewExamYear} 年以前是${predecessor}的数据。` : ''}
-                {merged ? `${batchesMergedYear} 年本科批次合并，此前的省控线是一本或二本线。` : ''}
+                {merged ? `${batchesMergedYear} 年本科批次合并，此前的批次线是一本或二本线。` : ''}
                 {derived ? '部分年份没有收录院校投档线，是由各专业录取分推算的。' : ''}
             </Text>
         </Card>

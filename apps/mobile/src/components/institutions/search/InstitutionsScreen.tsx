@@ -3,6 +3,7 @@ import type {InstitutionFilters} from '@college-advisor/contract/institution-tra
 import {useState} from 'react';
 import {useInstitutionsInfiniteQuery} from '../../../api/institutions';
 import {useProfile} from '../../../app/hooks';
+import {cohortName} from '../../../utils/cohort-name';
 import {formatNumber} from '../../../utils/format';
 import {filterWords} from '../../shared/catalogue/filter-words';
 import {ResultCount} from '../../shared/catalogue/ResultCount';
@@ -11,7 +12,6 @@ import {SampleNotice} from '../../shared/Notice';
 import {PagedList} from '../../shared/PagedList';
 import {Screen} from '../../shared/Screen';
 import {SearchBox} from '../../shared/SearchBox';
-import {cohortName} from '../line-text';
 import {extraWords} from './extra-words';
 import {FilterBar} from './FilterBar';
 import {SearchResultRow} from './SearchResultRow';

@@ -2,13 +2,13 @@ import {extraFiltersSchema, orderedScoreRange} from '@college-advisor/contract/i
 import {StyleSheet, View} from 'react-native';
 import {useProfile} from '../../../app/hooks';
 import {spacing} from '../../../config/theme';
+import {cohortName} from '../../../utils/cohort-name';
 import {numberText, parseNumber} from '../../../utils/typed-number';
 import {Button} from '../../shared/Button';
 import {Sheet} from '../../shared/Sheet';
 import {Text} from '../../shared/Text';
 import {NumberField} from '../../shared/TextField';
 import {useForm} from '../../shared/use-form';
-import {cohortName} from '../line-text';
 import type {ExtraSheetProps} from './OptionSheets';
 
 const schema = extraFiltersSchema.check(orderedScoreRange);

@@ -2,11 +2,13 @@ import type {Notice as ServerNotice} from '@college-advisor/contract/chance';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../../config/theme';
+import {Facts} from '../catalogue/Facts';
 import {Icon} from '../Icon';
 import {Notice, SampleNotice} from '../Notice';
 import {Sheet} from '../Sheet';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
+import {GLOSSARY} from './glossary';
 
 /** The notices that change what the student should do. They are never folded away. */
 export const Warnings = ({notices}: {notices: ServerNotice[]}) =>
@@ -20,7 +22,7 @@ export const Warnings = ({notices}: {notices: ServerNotice[]}) =>
             ),
         );
 
-/** The first explanation in small print; it opens all of them. */
+/** The first explanation in small print; it opens all of them, and the glossary. */
 export const Explanations = ({notices}: {notices: ServerNotice[]}) => {
     const [open, setOpen] = useState(false);
     const notes = notices.filter(({level}) => level === 'info');
@@ -34,14 +36,18 @@ export const Explanations = ({notices}: {notices: ServerNotice[]}) => {
                 <Text variant="caption" color="secondary" style={styles.words}>
                     {notes[0].message}
                     <Text variant="caption" color="accent" bold>
-                        更多说明
+                        说明与名词
                     </Text>
                 </Text>
             </Touchable>
             <Sheet visible={open} title="预测说明" onClose={() => setOpen(false)}>
                 {notes.map(({code, message}) => (
-                    <Notice key={code} message={message} />
+                    <Text key={code}>{message}</Text>
                 ))}
+                <Text role="heading" aria-level={2} variant="rowTitle">
+                    这些词是什么意思
+                </Text>
+                <Facts facts={GLOSSARY} />
             </Sheet>
         </>
     );

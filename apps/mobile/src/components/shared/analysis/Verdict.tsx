@@ -7,17 +7,18 @@ import {spacing, tierColors} from '../../../config/theme';
 import {formatNumber, joinDetails} from '../../../utils/format';
 import {Card} from '../Card';
 import {Ring} from '../Ring';
-import {TierTag} from '../Tag';
+import {TagRow, TierTag} from '../Tag';
 import {Text} from '../Text';
 import {AddChance, canBeListed} from './AddChance';
 import {ChanceTags} from './ChanceTags';
+import {explain} from './glossary';
 import {describeCutOff, lineName, rankText} from './wording';
 
 const FLAG_TEXTS: Record<LineFlag, string> = {
-    derived: '推算线：有的年份没有公布院校线，由各专业的最低分推算。',
+    derived: explain('推算线'),
     absentLatestYear:
         '最近一年没有这条记录，可能已停招、改名，或只是数据缺失，请核对今年的招生计划。',
-    swings: '大小年：各年的位次起伏很大，今年偏高偏低都有可能，不宜用来保底。',
+    swings: explain('大小年'),
     onBatchLine: '往年的最低分就在批次线上，达到批次线即可投档。',
     farBelow:
         '这条线比该校热门专业低很多，可能是未注明的中外合作或异地校区，请核对招生计划和学费。',
@@ -33,7 +34,7 @@ const cautionsOf = (line: ChanceDetail, hasElectives: boolean): string[] => {
         eligibility === 'unchecked' &&
             hasElectives &&
             '选科未核对：记录里没有写明要求，请查看今年的招生计划。',
-        line.insufficientData && '数据不足：只有一年的记录，看不出起伏。',
+        line.insufficientData && explain('数据不足'),
         ...line.flags.map(flag => FLAG_TEXTS[flag]),
         !line.programCode && line.tier && '过了这条线可以投档，但热门专业的分数往往更高。',
         grade && `对应学科“${grade.discipline}”在教育部学科评估中为 ${grade.grade}。`,
@@ -61,20 +62,23 @@ export const Verdict = ({analysis, line}: {analysis: Analysis; line: ChanceDetai
                     <Text role="heading" aria-level={2} variant="section">
                         {line.institutionName}
                     </Text>
-                    <Text bold>{lineName(line)}</Text>
+                    <TagRow>
+                        <Text bold>{lineName(line)}</Text>
+                        {tier && <TierTag tier={tier} />}
+                    </TagRow>
                     <ChanceTags chance={line} />
                 </View>
                 {probability !== null && tier && (
                     <View style={styles.ring}>
                         <Ring
-                            label="投档概率"
+                            label="过线概率"
                             value={probability}
                             text={formatProbability(probability)}
                             color={tierColors[tier].text}
                         />
-                        <View>
-                            <TierTag tier={tier} />
-                        </View>
+                        <Text variant="caption" color="secondary">
+                            过线概率
+                        </Text>
                     </View>
                 )}
             </View>

@@ -79,8 +79,9 @@ export const Working = ({analysis, line}: {analysis: Analysis; line: ChanceDetai
                             : '可对照的记录较少，等效位次就是当年的最低位次。'}
                     </Text>
                     <Text variant="caption" color="secondary">
-                        过线概率 = 1 ÷ (1 + e^z)，其中 z =（你的位次 − 等效位次）÷（等效位次 ×{' '}
-                        {Math.round(spread * 100)}%）。两个位次相同时是 50%；越近的年份权重越大。
+                        你的位次和等效位次相同时，那一年算
+                        50%；你越靠前概率越高，越近的年份权重越大。算式：1 ÷ (1 + e^z)，z
+                        =（你的位次 − 等效位次）÷（等效位次 × {Math.round(spread * 100)}%）。
                     </Text>
                 </>
             )}

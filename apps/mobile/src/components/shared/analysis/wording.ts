@@ -1,4 +1,5 @@
 import type {Chance, CutOff, Standing} from '@college-advisor/contract/chance';
+import type {Profile} from '@college-advisor/contract/profile';
 import {DASH, formatNumber, joinDetails} from '../../../utils/format';
 
 export const signed = (points: number | null): string =>
@@ -10,6 +11,10 @@ export const describeCutOff = ({year, minScore, minRank}: CutOff): string =>
         minScore !== null && `${minScore} 分`,
         minRank !== null && `位次 ${formatNumber(minRank)}`,
     )}`;
+
+/** The score that counts in the profile's present mode. */
+export const scoreOf = ({scoreMode, estScore, realScore}: Profile): number | null =>
+    scoreMode === 'real' ? realScore : estScore;
 
 export const rankText = ({rank, rankSource}: Standing): string =>
     rankSource === 'topBand' ? `前 ${formatNumber(rank)}` : formatNumber(rank);
