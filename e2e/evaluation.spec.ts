@@ -50,7 +50,7 @@ test('acceptance 11: evaluating offline needs a connection, and saved reports st
     await button(page, '开始评估').click();
     await expect(app.text('需要联网', {exact: true})).toBeVisible();
 
-    await button(page, '历史').click();
+    await button(page, '评估记录').click();
     await app.text('本科批 · 半1大学').click();
     await expect(page.getByRole('img', {name: '整体概率 50%'})).toBeVisible();
 });

@@ -1,12 +1,12 @@
 import {TEST_NAMES, type TestReport} from '@college-advisor/contract/assessment';
+import {useState} from 'react';
 import {useSetTestSharingMutation} from '../../api/assessments';
-import {shareText} from '../../platform/share';
 import {formatCode} from '../../utils/format-code';
 import {Button} from '../shared/Button';
-import {ErrorNotice} from '../shared/Notice';
+import {ErrorNotice, Notice} from '../shared/Notice';
+import {shareMessage} from '../shared/share-message';
 import {Sheet} from '../shared/Sheet';
 import {Text} from '../shared/Text';
-import {showToast} from '../shared/toast';
 
 interface Props {
     report: TestReport;
@@ -18,15 +18,13 @@ export const ShareSheet = ({report: {id, test, shareCode}, visible, onClose}: Pr
     const [setSharing, {isLoading, error}] = useSetTestSharingMutation();
     const code = shareCode && formatCode(shareCode);
 
+    // Shown in the sheet, because on a phone a toast would appear behind it.
+    const [remark, setRemark] = useState<string | null>(null);
     const send = async () => {
-        const outcome = await shareText(
+        const outcome = await shareMessage(
             `我的${TEST_NAMES[test]}报告，分享码：${code}。在“测评”页点“查看别人分享的报告”，输入即可查看。`,
         );
-        if (outcome === 'copied' || outcome === 'failed') {
-            showToast(
-                outcome === 'copied' ? '已复制，可以粘贴给对方' : '没能发送，请把分享码告诉对方',
-            );
-        }
+        setRemark(outcome.remark);
     };
 
     return (
@@ -40,6 +38,7 @@ export const ShareSheet = ({report: {id, test, shareCode}, visible, onClose}: Pr
                         {code}
                     </Text>
                     <Button icon="share" label="发送分享码" onPress={send} />
+                    {remark && <Notice live message={remark} />}
                     <Button
                         variant="text"
                         label="停止分享"

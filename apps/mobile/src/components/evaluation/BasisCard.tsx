@@ -18,7 +18,7 @@ export const BasisCard = ({report}: {report: Evaluation}) => {
             `正式志愿表可填 ${officialChoices} 个志愿，这里只评估了其中 ${slotCount} 个。`,
         report.backtestEstimated &&
             report.overall !== null &&
-            '本省数据不够单独回测，回测把握借用了全国的回测结果，只是估计。',
+            '本省数据较少，校正时借用了全国的往年结果，所以只是估计。',
         ...report.notices.filter(({level}) => level === 'info').map(({message}) => message),
     ];
     return (

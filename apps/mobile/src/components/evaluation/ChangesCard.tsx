@@ -13,7 +13,7 @@ export const ChangesCard = ({report}: {report: Evaluation}) => {
     }
     const rows = [
         [
-            '回测把握',
+            '校正后概率',
             overallText(previous.backtestedOverall),
             overallText(report.backtestedOverall),
         ],

@@ -27,7 +27,7 @@ export const DraftList = ({editor: {draft, save, problemAt}}: {editor: ListEdito
     return (
         <Card
             flush
-            title={`我的志愿表 ${slots.length}/${count}`}
+            title={`已填 ${slots.length}/${count}`}
             right={
                 slots.length > 0 && (
                     <Button variant="text" compact label="清空" onPress={() => setClearing(true)} />

@@ -34,7 +34,7 @@ export const DraftSettings = ({draft, onBatch, onCount}: Props) => {
                     <Text variant="rowTitle">志愿个数</Text>
                     <Text variant="caption" color="secondary">
                         {`${PROVINCES[province].name}可填 ${choices} 个`}
-                        {choices > count && '，这里是一部分'}
+                        {choices > count && `，这里评估 ${count} 个`}
                     </Text>
                 </View>
                 <IconButton

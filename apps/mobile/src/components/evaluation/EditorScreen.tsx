@@ -1,6 +1,6 @@
 import {PROVINCES} from '@college-advisor/contract/provinces';
 import {StyleSheet, View} from 'react-native';
-import {useAppSelector} from '../../app/hooks';
+import {useAccount, useAppSelector} from '../../app/hooks';
 import {selectListDrafts} from '../../app/slices/listDraft';
 import type {ScreenProps} from '../../config/routes/root';
 import {spacing} from '../../config/theme';
@@ -17,6 +17,7 @@ export const EditorScreen = ({route, navigation}: ScreenProps<'EvaluationEditor'
     const {lastBatch, drafts} = useAppSelector(selectListDrafts);
     const editor = useListEditor(route.params?.batch ?? lastBatch);
     const {draft} = editor;
+    const lock = useAccount().vip ? undefined : 'lock';
     const elsewhere = drafts
         .filter(
             ({province, batch, slots}) =>
@@ -28,11 +29,17 @@ export const EditorScreen = ({route, navigation}: ScreenProps<'EvaluationEditor'
     const footer = (
         <>
             <ListFailure error={editor.error} />
+            {lock && (
+                <Text variant="caption" color="secondary" align="center">
+                    填志愿表免费；帮我填和评估需要 VIP
+                </Text>
+            )}
             <View style={styles.buttons}>
                 {draft.slots.length < draft.count && (
                     <Button
                         variant="secondary"
                         label="帮我填"
+                        icon={lock}
                         loading={editor.proposing}
                         onPress={editor.propose}
                         style={styles.button}
@@ -40,6 +47,7 @@ export const EditorScreen = ({route, navigation}: ScreenProps<'EvaluationEditor'
                 )}
                 <Button
                     label="开始评估"
+                    icon={lock}
                     disabled={draft.slots.length === 0}
                     loading={editor.evaluating}
                     onPress={editor.evaluate}
@@ -51,8 +59,8 @@ export const EditorScreen = ({route, navigation}: ScreenProps<'EvaluationEditor'
 
     return (
         <Screen
-            title="志愿评估"
-            action={{label: '历史', onPress: () => navigation.navigate('EvaluationHistory')}}
+            title="志愿表"
+            action={{label: '评估记录', onPress: () => navigation.navigate('EvaluationHistory')}}
             summary={
                 <DraftSettings
                     draft={draft}

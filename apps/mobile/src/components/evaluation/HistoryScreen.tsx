@@ -29,7 +29,7 @@ export const HistoryScreen = ({navigation}: ScreenProps<'EvaluationHistory'>) =>
                 testID="saved-evaluation"
                 title={report.title}
                 detail={`${formatDateTime(report.createdAt)}\n${describeStanding(report.student)}`}
-                figure={{value: overallText(report.backtestedOverall), caption: '回测把握'}}
+                figure={{value: overallText(report.backtestedOverall), caption: '校正后概率'}}
                 onPress={() => navigation.navigate('EvaluationReport', {id: report.id})}>
                 <TagRow>
                     <Tag label={report.headline} tone={VERDICT_TONES[report.verdict]} />
@@ -44,7 +44,7 @@ export const HistoryScreen = ({navigation}: ScreenProps<'EvaluationHistory'>) =>
     };
 
     return (
-        <Screen title="评估历史" scroll={false}>
+        <Screen title="评估记录" scroll={false}>
             <PagedList
                 query={query}
                 keyOf={({id}) => id}

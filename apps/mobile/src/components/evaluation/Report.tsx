@@ -4,13 +4,13 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation, useProfile} from '../../app/hooks';
 import {spacing} from '../../config/theme';
-import {shareText} from '../../platform/share';
 import {Button} from '../shared/Button';
 import {Card} from '../shared/Card';
 import {Dialog} from '../shared/Dialog';
 import {MenuRow} from '../shared/MenuRow';
 import {Notice, OfflineCopyNotice} from '../shared/Notice';
 import {Screen} from '../shared/Screen';
+import {shareMessage} from '../shared/share-message';
 import {showToast} from '../shared/toast';
 import {AdviceCard} from './AdviceCard';
 import {BasisCard} from './BasisCard';
@@ -19,21 +19,24 @@ import {ListFailure} from './ListFailure';
 import {reportAsText} from './report-text';
 import {DeleteDialog, RenameDialog} from './ReportDialogs';
 import {SlotResults} from './SlotResults';
+import {studentChanged} from './student-changed';
 import {useReportActions} from './use-report-actions';
 import {VerdictCard} from './VerdictCard';
 import {warningsOf} from './wording';
 
 const share = async (report: Evaluation) => {
-    const outcome = await shareText(reportAsText(report));
-    if (outcome === 'copied' || outcome === 'failed') {
-        showToast(outcome === 'copied' ? '报告文字已复制' : '没能分享，请重试');
+    const {remark} = await shareMessage(reportAsText(report));
+    if (remark) {
+        showToast(remark);
     }
 };
 
 export const Report = ({report}: {report: Evaluation}) => {
     const navigation = useAppNavigation();
     const {province} = report.student;
-    const sameProvince = useProfile().province === province;
+    const profile = useProfile();
+    const sameProvince = profile.province === province;
+    const outdated = studentChanged(report, profile);
     const actions = useReportActions(report);
     const [dialog, setDialog] = useState<'rename' | 'delete' | 'replaceDraft' | null>(null);
     const close = () => setDialog(null);
@@ -59,11 +62,12 @@ export const Report = ({report}: {report: Evaluation}) => {
     };
     const footer = sameProvince ? (
         <>
+            {outdated && <Notice kind="warning" message="考生信息改过了，报告还是改之前的" />}
             <ListFailure error={actions.error} />
             <View style={styles.buttons}>
                 <Button variant="secondary" label="修改志愿" onPress={edit} style={styles.button} />
                 <Button
-                    variant="secondary"
+                    variant={outdated ? 'primary' : 'secondary'}
                     label="重新评估"
                     loading={actions.busy && !actions.lastFix}
                     disabled={actions.busy}

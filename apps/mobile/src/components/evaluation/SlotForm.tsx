@@ -1,9 +1,4 @@
-import {groupCodeSchema} from '@college-advisor/contract/evaluation';
-import {
-    namedSlotSchema,
-    type NamedProgram,
-    type NamedSlot,
-} from '@college-advisor/contract/evaluation-report';
+import {type NamedProgram} from '@college-advisor/contract/evaluation-report';
 import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -14,42 +9,31 @@ import {spacing} from '../../config/theme';
 import {Button} from '../shared/Button';
 import {SampleNotice} from '../shared/Notice';
 import {SearchBox} from '../shared/SearchBox';
-import {Sheet} from '../shared/Sheet';
 import {Text} from '../shared/Text';
 import {ToggleRow} from '../shared/ToggleRow';
-import {useForm} from '../shared/use-form';
 import {ChosenPrograms} from './ChosenPrograms';
 import {GroupField} from './GroupField';
 import {NoPrograms} from './NoPrograms';
 import {ProgramOption} from './ProgramOption';
+import type {SlotFormState} from './use-slot-form';
 
-const formSchema = namedSlotSchema.extend({groupCode: groupCodeSchema.nullable()});
 /** A shorter list is quicker to read than to search. */
 const SEARCHABLE_FROM = 9;
 
 interface Props {
-    title: string;
     draft: Draft;
-    slot: NamedSlot;
+    form: SlotFormState;
     onReplace: () => void;
-    /** Null removes the slot. */
-    onFinish: (slot: NamedSlot | null) => void;
 }
 
-/** However the sheet is closed, what was chosen is kept. */
-export const SlotForm = ({title, draft, slot, onReplace, onFinish}: Props) => {
+/** What to ask of one institution: its group, its programs and 调剂. */
+export const SlotForm = ({draft, form, onReplace}: Props) => {
+    const {institutionId, institutionName, programs, groupCode, acceptsReassignment} = form.values;
     const {unit, programsPerChoice: limit, reassignment} = ruleOf(draft);
-    const query = useSlotOptionsQuery({batch: draft.batch, institutionId: slot.institutionId});
+    const query = useSlotOptionsQuery({batch: draft.batch, institutionId});
     const {groups = [], programs: offered = [], sample} = query.currentData ?? {};
     const [keyword, setKeyword] = useState('');
-    const form = useForm({
-        initialValues: {...slot, groupCode: slot.groupCode ?? ''},
-        schema: formSchema,
-        toInput: values => ({...values, groupCode: values.groupCode.trim() || null}),
-        onSubmit: onFinish,
-    });
 
-    const {programs, groupCode, acceptsReassignment} = form.values;
     const isChosen = (code: string) => programs.some(program => program.code === code);
     const toggle = ({code, name}: NamedProgram) => {
         const others = limit === 1 ? [] : programs.filter(program => program.code !== code);
@@ -65,7 +49,7 @@ export const SlotForm = ({title, draft, slot, onReplace, onFinish}: Props) => {
         <View style={styles.header}>
             <View style={styles.row}>
                 <Text variant="title" style={styles.fill}>
-                    {slot.institutionName}
+                    {institutionName}
                 </Text>
                 <Button variant="text" compact label="更换院校" onPress={onReplace} />
             </View>
@@ -90,33 +74,25 @@ export const SlotForm = ({title, draft, slot, onReplace, onFinish}: Props) => {
             )}
         </View>
     );
-    const footer = (
-        <View style={styles.row}>
-            <Button variant="danger" label="删除" onPress={() => onFinish(null)} />
-            <Button label="完成" onPress={form.submitForm} style={styles.fill} />
-        </View>
-    );
 
     return (
-        <Sheet visible scroll={false} title={title} footer={footer} onClose={form.submitForm}>
-            <FlashList
-                data={shown}
-                extraData={programs}
-                keyExtractor={({code}) => code}
-                keyboardShouldPersistTaps="handled"
-                maintainVisibleContentPosition={{disabled: true}}
-                ListHeaderComponent={header}
-                ListEmptyComponent={<NoPrograms query={query} />}
-                renderItem={({item}) => (
-                    <ProgramOption
-                        program={item}
-                        chosen={isChosen(item.code)}
-                        disabled={limit > 1 && programs.length >= limit && !isChosen(item.code)}
-                        onPress={() => toggle(item)}
-                    />
-                )}
-            />
-        </Sheet>
+        <FlashList
+            data={shown}
+            extraData={programs}
+            keyExtractor={({code}) => code}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={{disabled: true}}
+            ListHeaderComponent={header}
+            ListEmptyComponent={<NoPrograms query={query} />}
+            renderItem={({item}) => (
+                <ProgramOption
+                    program={item}
+                    chosen={isChosen(item.code)}
+                    disabled={limit > 1 && programs.length >= limit && !isChosen(item.code)}
+                    onPress={() => toggle(item)}
+                />
+            )}
+        />
     );
 };
 

@@ -84,6 +84,7 @@ export const SlotResult = (props: Props) => {
                         text={chanceText(probability)}
                     />
                 ))}
+
                 {slot.landingChance !== null && (
                     <ChanceBar
                         landing

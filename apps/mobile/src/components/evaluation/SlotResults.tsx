@@ -1,10 +1,17 @@
-import type {Evaluation} from '@college-advisor/contract/evaluation-report';
+import type {Evaluation, SlotReport} from '@college-advisor/contract/evaluation-report';
 import {Card} from '../shared/Card';
 import {Notice} from '../shared/Notice';
 import {Text} from '../shared/Text';
 import {landingPercents} from './landing-percents';
 import {SlotResult} from './SlotResult';
 import {overallText} from './wording';
+
+/** A smaller gap between a program's chance and its slot's raises no question. */
+const PUZZLING_GAP = 0.15;
+
+const programsLookEasier = ({probability, programs}: SlotReport): boolean =>
+    probability !== null &&
+    programs.some(program => (program.probability ?? 0) > probability + PUZZLING_GAP);
 
 export const SlotResults = ({report}: {report: Evaluation}) => {
     const {slots, advice, missChance} = report;
@@ -15,7 +22,9 @@ export const SlotResults = ({report}: {report: Evaluation}) => {
     return (
         <Card title="可能落在哪里">
             <Text variant="caption" color="secondary">
-                过线概率只看这一个志愿；前面的都没投上才轮得到它，所以最终投进去的机会更小。蓝条是各专业的概率。
+                过线概率只看这一个志愿，蓝条是各专业的过线概率。红条是最终投进这里的机会：前面的都没投上，才轮得到它。
+                {slots.some(programsLookEasier) &&
+                    '专业比志愿本身的概率高时，它可能在别的专业组或校区，请按低的打算。'}
                 {rejected.length > 0 && '这些机会都没有扣除退档的风险。'}
             </Text>
             {slots.map((slot, index) => (

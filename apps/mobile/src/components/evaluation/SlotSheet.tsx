@@ -1,10 +1,14 @@
 import type {NamedSlot} from '@college-advisor/contract/evaluation-report';
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {ruleOf, slotFor} from '../../app/place-choice';
 import type {Draft} from '../../app/slices/listDraft';
+import {spacing} from '../../config/theme';
+import {Button} from '../shared/Button';
 import {Sheet} from '../shared/Sheet';
 import {InstitutionPicker} from './InstitutionPicker';
 import {SlotForm} from './SlotForm';
+import {slotValues, useSlotForm} from './use-slot-form';
 
 interface Props {
     draft: Draft;
@@ -15,34 +19,54 @@ interface Props {
     onClose: () => void;
 }
 
-/** First the institution, then what to ask of it. */
+/**
+ * First the institution, then what to ask of it. Both steps share one sheet, because iOS cannot
+ * open a modal while another closes. However the sheet is closed, what was chosen is kept.
+ */
 export const SlotSheet = ({draft, index, onChange, onClose}: Props) => {
     const slot = draft.slots[index];
-    const [replacing, setReplacing] = useState(false);
-    const title = `第 ${index + 1} 志愿`;
-
-    const pick = (institutionId: string, institutionName: string) => {
-        setReplacing(false);
-        if (institutionId !== slot?.institutionId) {
-            onChange(slotFor({batch: draft.batch, institutionId, institutionName}, ruleOf(draft)));
-        }
-    };
+    const [picking, setPicking] = useState(!slot);
     const finish = (finished: NamedSlot | null) => {
         onClose();
         onChange(finished);
     };
+    const form = useSlotForm(slot, finish);
+    const pick = (institutionId: string, institutionName: string) => {
+        setPicking(false);
+        if (institutionId !== slot?.institutionId) {
+            const picked = slotFor(
+                {batch: draft.batch, institutionId, institutionName},
+                ruleOf(draft),
+            );
+            form.resetForm({values: slotValues(picked)});
+            onChange(picked);
+        }
+    };
+    const leavePicker = slot ? () => setPicking(false) : onClose;
+    const footer = (
+        <View style={styles.buttons}>
+            <Button variant="danger" label="删除" onPress={() => finish(null)} />
+            <Button label="完成" onPress={form.submitForm} style={styles.fill} />
+        </View>
+    );
 
-    return slot && !replacing ? (
-        <SlotForm
-            title={title}
-            draft={draft}
-            slot={slot}
-            onReplace={() => setReplacing(true)}
-            onFinish={finish}
-        />
-    ) : (
-        <Sheet visible scroll={false} title={`${title}：选择院校`} onClose={onClose}>
-            <InstitutionPicker onPick={({id, name}) => pick(id, name)} />
+    return (
+        <Sheet
+            visible
+            scroll={false}
+            title={`第 ${index + 1} 志愿${picking ? '：选择院校' : ''}`}
+            footer={!picking && footer}
+            onClose={picking ? leavePicker : form.submitForm}>
+            {picking ? (
+                <InstitutionPicker onPick={({id, name}) => pick(id, name)} />
+            ) : (
+                <SlotForm draft={draft} form={form} onReplace={() => setPicking(true)} />
+            )}
         </Sheet>
     );
 };
+
+const styles = StyleSheet.create({
+    buttons: {flexDirection: 'row', gap: spacing.sm},
+    fill: {flex: 1},
+});

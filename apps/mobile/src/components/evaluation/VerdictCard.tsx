@@ -52,7 +52,7 @@ const Figures = ({report}: {report: Evaluation}) => {
                 </Text>
             )}
             <Text variant="caption" color="secondary">
-                两个数都是至少投进一个志愿的机会。公式假设各志愿互不相干，实际上分数线常一起涨跌，请以用往年结果校正过的回测把握为准。
+                两个数都是至少投进一个志愿的机会。各校分数线常一起涨跌，公式往往算得偏高；校正后概率已按往年结果调整，请以它为准。
             </Text>
         </View>
     );

@@ -58,7 +58,7 @@ test('acceptance 11: evaluating offline needs a connection, and saved reports st
     await sees('需要联网');
     expect((await slotAt(1)).getByText('半1大学')).toBeOnTheScreen();
 
-    await press('历史');
+    await press('评估记录');
     await press('本科批 · 半1大学');
     expect(await screen.findByLabelText('整体概率 50%')).toBeOnTheScreen();
 });
@@ -75,9 +75,38 @@ test('one tap turns 调剂 on, shows the new figures and updates the draft', asy
     await sees('第 1 志愿有退档风险');
 
     await press('第 1 志愿改为服从调剂');
-    await sees('第 1 志愿有退档风险 → 有保底，没有发现明显风险');
+    await sees('第 1 志愿有退档风险 → 第 1 志愿的概率可能偏高');
     await press('修改志愿');
     expect((await slotAt(1)).getByText('服从调剂')).toBeOnTheScreen();
+});
+
+test('ticked programs survive a look at other institutions', async () => {
+    await openEditor();
+    await pickInstitution(1, '半1大学');
+    await press('金融学');
+    await press('更换院校');
+    await press('关闭');
+    await press('完成');
+    await waitFor(async () => expect((await slotAt(1)).getByText('金融学')).toBeOnTheScreen());
+});
+
+test('a report made for an earlier rank says so, until it is evaluated again', async () => {
+    const {ids, user} = await openEditor();
+    const slots = [{institutionId: ids.半1大学}];
+    const {body: report} = await user.post('/evaluations', {batch: 'bachelor', slots});
+    await user.put('/profile', {
+        name: '考生',
+        province: '41',
+        track: 'physics',
+        ...STUDENT,
+        rank: 15000,
+    });
+    await app.reopen();
+    await app.navigate('EvaluationReport', {id: report.id});
+    await sees(/考生信息改过了/);
+    await press('重新评估');
+    await sees('和上次相比');
+    expect(screen.queryByText(/考生信息改过了/)).toBeNull();
 });
 
 test('a refusal is shown on its slot, and the draft stays', async () => {
@@ -104,7 +133,7 @@ test('each batch and each province keeps its own draft across restarts', async (
     await app.reopen();
     await app.navigate('EvaluationEditor', {batch: 'bachelor'});
     await sees(/之前的志愿表是按河南填的/);
-    await sees('我的志愿表 0/9');
+    await sees('已填 0/9');
 
     await user.put('/profile', {...profile, province: '41', track: 'physics'});
     await app.reopen();
@@ -117,7 +146,7 @@ test('each batch and each province keeps its own draft across restarts', async (
 test('a filled list on sample figures says 示例数据, also when shared', async () => {
     await app.open({vip: true, profile: {estScore: 580}, screen: 'EvaluationEditor'});
     await press('帮我填');
-    await sees('我的志愿表 9/9');
+    await sees('已填 9/9');
     await press('开始评估');
     await sees('可能落在哪里');
     await sees('示例数据');
@@ -142,7 +171,7 @@ test('history renames and deletes, and asks before a report replaces the draft',
     await addSlots('保底大学');
     const slots = [{institutionId: ids.半1大学}];
     await user.post('/evaluations', {batch: 'bachelor', slots, title: '初稿'});
-    await press('历史');
+    await press('评估记录');
     await press('初稿');
     await press('重命名');
     await typeInto('报告名称', '定稿');
@@ -152,7 +181,7 @@ test('history renames and deletes, and asks before a report replaces the draft',
     await press('替换');
     expect((await slotAt(1)).getByText('半1大学')).toBeOnTheScreen();
 
-    await press('历史');
+    await press('评估记录');
     await press('定稿');
     await press('删除这份评估');
     await press('确认删除');

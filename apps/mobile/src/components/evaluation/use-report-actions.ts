@@ -40,7 +40,7 @@ export const useReportActions = (report: Evaluation) => {
             makeDraft(data);
         }
         showToast(
-            fix && isTheDraft ? '志愿表已修改，这是新的评估' : '这是新的评估，原报告仍在历史里',
+            fix && isTheDraft ? '志愿表已修改，这是新的评估' : '这是新的评估，原报告仍在评估记录里',
         );
         navigation.replace('EvaluationReport', {id: data.id});
     };

@@ -34,7 +34,7 @@ export const overallText = (chance: number | null): string =>
     chance === null ? DASH : formatOverall(chance);
 
 export const backtestLabel = (estimated: boolean): string =>
-    estimated ? '回测把握（估计）' : '回测把握';
+    estimated ? '校正后概率（估计）' : '校正后概率';
 
 /** Such as 2027 年预估 580 分 · 2026 年位次 12,000. One year is named once. */
 export const describeStanding = (student: ReportStudent): string => {

@@ -30,6 +30,11 @@ export const MeScreen = () => {
                 <MenuRow icon="star" label="我的收藏" onPress={() => navigate('Favorites')} />
                 <MenuRow
                     icon="checklist"
+                    label="志愿表"
+                    onPress={() => navigate('EvaluationEditor')}
+                />
+                <MenuRow
+                    icon="clock"
                     label="评估记录"
                     onPress={() => navigate('EvaluationHistory')}
                 />

@@ -32,7 +32,8 @@ const DisciplineCard = ({discipline, children}: PropsWithChildren<{discipline: D
                 color="heading">{`教育部${roundName(round)} · ${partial ? '已收录' : '上榜'} ${graded} 所`}</Text>
             <Footnote>
                 {explanation}
-                {programs.length > 0 && `相关本科专业（模型标注）：${describePrograms(programs)}。`}
+                {programs.length > 0 &&
+                    `相关本科专业：${describePrograms(programs)}（由模型标注，仅供参考）。`}
             </Footnote>
             <GradeChart distribution={distribution} unit="所" />
             {children}

@@ -5,8 +5,10 @@ import {spacing} from '../../config/theme';
 import {Card} from '../shared/Card';
 import {Chip} from '../shared/Chip';
 import {ChipChoice, ChipRow} from '../shared/ChipGroup';
-import {Footnote} from '../shared/ratings/Footnote';
+import {Icon} from '../shared/Icon';
 import {Sheet} from '../shared/Sheet';
+import {Text} from '../shared/Text';
+import {Touchable} from '../shared/Touchable';
 import {ListPicker} from './ListPicker';
 
 interface Props {
@@ -18,6 +20,7 @@ interface Props {
 export const EditionCard = ({edition, onChoose, children}: PropsWithChildren<Props>) => {
     const {source, year, years, list, listCount} = edition;
     const [picking, setPicking] = useState<'list' | 'year' | null>(null);
+    const [explained, setExplained] = useState(false);
     const close = () => setPicking(null);
     const choose = (chosenYear: number, chosenList: string) => {
         close();
@@ -33,7 +36,6 @@ export const EditionCard = ({edition, onChoose, children}: PropsWithChildren<Pro
                     : source.name
             }
             style={styles.card}>
-            <Footnote>{source.about.join('')}</Footnote>
             <ChipRow>
                 {(listCount > 1 || source.kind === 'subjects') && (
                     <Chip
@@ -52,6 +54,19 @@ export const EditionCard = ({edition, onChoose, children}: PropsWithChildren<Pro
                     onPress={() => setPicking('year')}
                 />
             </ChipRow>
+            <Touchable
+                aria-expanded={explained}
+                onPress={() => setExplained(!explained)}
+                style={styles.about}>
+                <Text
+                    variant="caption"
+                    color="secondary"
+                    numberOfLines={explained ? undefined : 2}
+                    style={styles.fill}>
+                    {source.about.join('')}
+                </Text>
+                <Icon name={explained ? 'chevronUp' : 'chevronDown'} size={16} />
+            </Touchable>
             {children}
             {picking === 'list' && (
                 <ListPicker
@@ -73,4 +88,8 @@ export const EditionCard = ({edition, onChoose, children}: PropsWithChildren<Pro
     );
 };
 
-const styles = StyleSheet.create({card: {gap: spacing.xs}});
+const styles = StyleSheet.create({
+    card: {gap: 0},
+    about: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xs},
+    fill: {flex: 1},
+});

@@ -35,7 +35,7 @@ export const ReachSwitch = ({reach: {mode, basis}}: {reach: ReachState}) => {
                 hint={
                     basis
                         ? describeBasis(basis)
-                        : `在每所院校下显示我的投档概率${vip ? '' : '（VIP）'}`
+                        : `在每所院校下显示我的过线概率${vip ? '' : '（VIP）'}`
                 }
                 value={mode !== undefined}
                 onChange={on => choose(on ? 'show' : undefined)}

@@ -1,6 +1,6 @@
 import {useRecordCodeShareMutation} from '../../../api/referrers';
-import {shareText} from '../../../platform/share';
 import {IconButton} from '../../shared/IconButton';
+import {shareMessage} from '../../shared/share-message';
 import {showToast, toastError} from '../../shared/toast';
 
 interface Props {
@@ -12,11 +12,11 @@ interface Props {
 export const ShareCodeButton = ({code, message}: Props) => {
     const [recordShare] = useRecordCodeShareMutation();
     const share = async () => {
-        const outcome = await shareText(message);
-        if (outcome === 'failed') {
-            showToast('没能分享，请重试');
-        } else if (outcome !== 'cancelled') {
-            showToast(outcome === 'copied' ? '已复制，可以粘贴给对方' : '已分享');
+        const {sent, remark} = await shareMessage(message);
+        if (remark) {
+            showToast(remark);
+        }
+        if (sent) {
             await recordShare({code}).unwrap().catch(toastError);
         }
     };
