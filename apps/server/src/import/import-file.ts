@@ -3,7 +3,7 @@ import type {Database} from '../repositories/database';
 import {matchesStaged, NEVER} from '../repositories/imports/conditions';
 import type {DataTable} from '../repositories/imports/data-tables';
 import {listImports, readRevision, recordImport} from '../repositories/imports/history';
-import {copyStaged, retireRows} from '../repositories/imports/replacement';
+import {copyStaged, refreshStatistics, retireRows} from '../repositories/imports/replacement';
 import type {Context} from '../services/context';
 import {commitChange, retryIfOvertaken} from './commit';
 import {Draft} from './draft';
@@ -49,7 +49,7 @@ const writeTables = async (trx: Database, plan: Plan, importId: number): Promise
 };
 
 const importOnce = async (
-    {db, now}: Pick<Context, 'db' | 'now'>,
+    {db, now, settings}: Context,
     path: string,
     options: ImportOptions,
     onProgress: (share: number) => void,
@@ -77,6 +77,9 @@ const importOnce = async (
                 });
                 await writeTables(trx, plan, id);
             });
+        }
+        if (commits && settings.database.kind === 'postgres') {
+            await refreshStatistics(db, table);
         }
         return {
             path,

@@ -82,10 +82,11 @@ export class Campuses {
         return this.known(parent, place) ?? this.create(parent, name, place);
     }
 
+    /** A listed 分校 is a school of its own: 北京师范大学珠海分校 is not the 珠海校区. */
     private known(parent: Institution, place: string): Institution | undefined {
-        return ['', '校区', '分校']
-            .map(ending => this.directory.withCurrentName(parent.name + place + ending))
-            .find(Boolean);
+        const named = (ending: string) =>
+            this.directory.withCurrentName(parent.name + place + ending);
+        return named('') ?? ['校区', '分校'].map(named).find(row => row && !row.moeCode);
     }
 
     private create(parent: Institution, name: string, place: string): Institution {

@@ -45,6 +45,13 @@ describe('a published name', () => {
         expect(abroad).toMatchObject({province: null, badges: null});
     });
 
+    it('keeps a campus apart from a listed college in the same town', async () => {
+        const {load, rows} = await startImporter();
+        await load('学校名称,学校标识码\n北京师范大学珠海分校,4144099999');
+        await load(lines('北京师范大学（珠海校区）'), HENAN);
+        expect(await rows('admissionLines', 'institution')).toEqual([['北京师范大学（珠海校区）']]);
+    });
+
     it('gives an unknown college nothing from its namesake', async () => {
         const importer = await startImporter();
         await importer.load(lines('复旦大学太平洋金融学院'), HENAN);

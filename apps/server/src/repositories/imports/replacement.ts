@@ -85,3 +85,8 @@ export const copyStaged = async (trx: Database, stage: Stage, importId: number):
     await sql`insert into ${sql.id(stage.table)} (${list}, ${sql.id('importId')})
         select ${list}, ${sql.lit(importId)} from ${sql.id(stage.name)}`.execute(trx);
 };
+
+/** PostgreSQL plans badly for freshly loaded rows until it has sampled them. */
+export const refreshStatistics = async (db: Database, table: DataTable): Promise<void> => {
+    await sql`analyze ${sql.id(table)}`.execute(db);
+};
