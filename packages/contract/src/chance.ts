@@ -3,7 +3,7 @@ import {scoreModeSchema, tierSchema, trackSchema} from './enums';
 import {disciplineGradeSchema} from './grades';
 import {admissionTypeSchema, eligibilitySchema, stageSchema} from './line-traits';
 
-export const lineFlagSchema = z.enum([
+const lineFlagSchema = z.enum([
     /** An institution's line worked out from its programs, for want of a published one. */
     'derived',
     /** No record in the latest data year: the line may have closed, or the data may lack it. */
@@ -30,7 +30,7 @@ export const cutOffSchema = z.object({
 export type CutOff = z.infer<typeof cutOffSchema>;
 
 /** One year's term of the weighted average. A year that does not count has nulls. */
-export const yearChanceSchema = cutOffSchema.extend({
+const yearChanceSchema = cutOffSchema.extend({
     /** `minRank` restated in the year of the student's rank (等效位次). */
     equivalentRank: z.number().nullable(),
     weight: z.number().nullable(),
@@ -104,31 +104,29 @@ export const standingSchema = z.object({
 });
 export type Standing = z.infer<typeof standingSchema>;
 
-export const NOTICE_CODES = [
-    'sampleFigures',
-    'noData',
-    'belowBatchLine',
-    'belowPastBatchLine',
-    'lessReliable',
-    'noRankHistory',
-    'exactRankNeeded',
-    'rankDisagreesWithScore',
-    'missingYears',
-    'thinLatestYear',
-    'trackContinued',
-    'batchesMerged',
-    'separateStages',
-    'juniorScale',
-    'estimateTable',
-    'electivesUnchecked',
-    'electivesApplied',
-    'filingChanceOnly',
-    'hitRates',
-] as const;
-export type NoticeCode = (typeof NOTICE_CODES)[number];
+export type NoticeCode =
+    | 'sampleFigures'
+    | 'noData'
+    | 'belowBatchLine'
+    | 'belowPastBatchLine'
+    | 'lessReliable'
+    | 'noRankHistory'
+    | 'exactRankNeeded'
+    | 'rankDisagreesWithScore'
+    | 'missingYears'
+    | 'thinLatestYear'
+    | 'trackContinued'
+    | 'batchesMerged'
+    | 'separateStages'
+    | 'juniorScale'
+    | 'estimateTable'
+    | 'electivesUnchecked'
+    | 'electivesApplied'
+    | 'filingChanceOnly'
+    | 'hitRates';
 
 export const noticeSchema = z.object({
-    /** One of `NOTICE_CODES`; plain text here, so that an older app can show a newer notice. */
+    /** A `NoticeCode`; plain text here, so that an older app can show a newer notice. */
     code: z.string(),
     /** A warning changes what the student should do; the rest explain the figures. */
     level: z.enum(['warning', 'info']),

@@ -9,7 +9,7 @@ export const COMPARISON_FULL = '请先移除一所';
 
 export const favoriteInputSchema = z.object({institutionId: idSchema});
 
-export const favoriteSchema = institutionSummarySchema.extend({
+const favoriteSchema = institutionSummarySchema.extend({
     addedAt: z.iso.datetime(),
     /** The comparison list is a part of the favorites. */
     compared: z.boolean(),

@@ -38,7 +38,7 @@ export const admissionRecordsQuerySchema = batchLinesQuerySchema
 export type AdmissionRecordsQuery = z.output<typeof admissionRecordsQuerySchema>;
 
 /** A line exactly as it was published. */
-export const admissionRecordSchema = z.object({
+const admissionRecordSchema = z.object({
     institutionId: z.string(),
     institutionName: z.string(),
     year: z.number(),

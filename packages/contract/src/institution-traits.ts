@@ -21,7 +21,7 @@ export const badgeSchema = z.enum(BADGES);
 
 export const OWNERSHIP_NAMES = {public: '公办', private: '民办', jointVenture: '中外合作'} as const;
 export type Ownership = keyof typeof OWNERSHIP_NAMES;
-export const ownershipSchema = z.enum(Object.keys(OWNERSHIP_NAMES) as Ownership[]);
+const ownershipSchema = z.enum(Object.keys(OWNERSHIP_NAMES) as Ownership[]);
 
 export const INSTITUTION_TYPES = [
     '综合',
@@ -37,10 +37,10 @@ export const INSTITUTION_TYPES = [
     '民族',
     '军事',
 ] as const;
-export const institutionTypeSchema = z.enum(INSTITUTION_TYPES);
+const institutionTypeSchema = z.enum(INSTITUTION_TYPES);
 export type InstitutionType = z.infer<typeof institutionTypeSchema>;
 
-export const levelSchema = z.enum(['bachelor', 'junior']);
+const levelSchema = z.enum(['bachelor', 'junior']);
 export type Level = z.infer<typeof levelSchema>;
 export const LEVEL_NAMES: Record<Level, string> = {bachelor: '本科', junior: '专科'};
 
@@ -53,7 +53,7 @@ export const REGION_CODES = [
     'northeast',
     'northwest',
 ] as const;
-export const regionSchema = z.enum(REGION_CODES);
+const regionSchema = z.enum(REGION_CODES);
 export type Region = z.infer<typeof regionSchema>;
 
 interface RegionExtent {

@@ -7,11 +7,11 @@ import {programSummarySchema} from './programs';
 export const MAX_PROGRAMS_AT_ONCE = 3;
 
 export const degreePointSchema = z.enum(['master', 'doctor']);
-export type DegreePoint = z.infer<typeof degreePointSchema>;
+type DegreePoint = z.infer<typeof degreePointSchema>;
 export const DEGREE_POINT_NAMES: Record<DegreePoint, string> = {master: '硕士点', doctor: '博士点'};
 
 /** What is known of one program, or graduate discipline, at one institution. */
-export const offerSchema = z.object({
+const offerSchema = z.object({
     code: z.string(),
     name: z.string(),
     /** Set where it admitted only by the program's category, which need not include the program. */
@@ -39,7 +39,7 @@ export const offeringSearchSchema = z.object({
 });
 export type OfferingSearch = z.infer<typeof offeringSearchSchema>;
 
-export const offeringRowSchema = institutionRowSchema.extend({offers: z.array(offerSchema)});
+const offeringRowSchema = institutionRowSchema.extend({offers: z.array(offerSchema)});
 export type OfferingRow = z.infer<typeof offeringRowSchema>;
 
 /** Without a `basis`, institutions with every program by name come first. */

@@ -36,7 +36,7 @@ export const predictRequestSchema = pagingSchema.extend({
 export type PredictRequest = z.output<typeof predictRequestSchema>;
 export type ResultGroup = NonNullable<PredictRequest['tier']>;
 
-export const resultRowSchema = chanceSchema.extend({
+const resultRowSchema = chanceSchema.extend({
     city: z.string().nullable(),
     badges: z.array(badgeSchema),
     /** The rank that the strategy sorted by: lower comes first, and null last. */
@@ -46,7 +46,7 @@ export const resultRowSchema = chanceSchema.extend({
 });
 export type ResultRow = z.infer<typeof resultRowSchema>;
 
-export const hitRateSchema = z.object({year: z.number(), cases: z.number(), hits: z.number()});
+const hitRateSchema = z.object({year: z.number(), cases: z.number(), hits: z.number()});
 export type HitRate = z.infer<typeof hitRateSchema>;
 
 const whatIfSchema = z.object({

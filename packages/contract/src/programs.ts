@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {keywordSchema, listOf, pagingSchema} from './inputs';
 
 export const PROGRAM_LEVELS = ['bachelor', 'vocationalBachelor', 'junior'] as const;
-export const programLevelSchema = z.enum(PROGRAM_LEVELS);
+const programLevelSchema = z.enum(PROGRAM_LEVELS);
 export type ProgramLevel = z.infer<typeof programLevelSchema>;
 export const PROGRAM_LEVEL_NAMES: Record<ProgramLevel, string> = {
     bachelor: '本科',
@@ -45,7 +45,7 @@ export const programTreeSchema = listOf(
 );
 export type ProgramTree = z.infer<typeof programTreeSchema>;
 
-export const graduateDisciplineSchema = z.object({
+const graduateDisciplineSchema = z.object({
     code: z.string(),
     name: z.string(),
     discipline: z.string().nullable(),

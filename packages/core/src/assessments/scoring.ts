@@ -3,7 +3,7 @@ import {sum} from 'simple-statistics';
 import {groupBy} from '../collections';
 import type {KeyedItem} from './forms';
 
-export interface Questionnaire {
+interface Questionnaire {
     items: KeyedItem[];
     selfRatingItems: KeyedItem[];
 }

@@ -3,7 +3,7 @@ import {JUNIOR_SCALE_FULL_MARK} from '@college-advisor/contract/profile';
 import {PROVINCES, type ProvinceCode} from '@college-advisor/contract/provinces';
 import {STREAM_OF, STREAMS, type Cohort} from './cohort';
 
-export interface SampleBatch {
+interface SampleBatch {
     batchName: string;
     level: Level;
     /** The share of the cohort at or above the batch line. */
