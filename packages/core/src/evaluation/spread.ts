@@ -1,7 +1,7 @@
 import {TIERS, type Tier} from '@college-advisor/contract/enums';
 
 /** The tiers of a sound list, most needed first, so that a short list still has its safety. */
-const SPREAD: readonly Tier[] = [
+const SOUND_LIST: readonly Tier[] = [
     'safety',
     'optional',
     'reach',
@@ -15,7 +15,7 @@ const SPREAD: readonly Tier[] = [
 
 /** The tiers to add so that a list of `count` slots comes closest to the spread. */
 export const missingTiers = (held: readonly (Tier | null)[], count: number): Tier[] => {
-    const wanted = [...SPREAD];
+    const wanted = [...SOUND_LIST];
     for (const tier of held) {
         const index = tier ? wanted.indexOf(tier) : -1;
         wanted.splice(index, index < 0 ? 0 : 1);

@@ -14,10 +14,9 @@ import {
 import type {Caller} from '../accounts/caller';
 import {loadCatalogue, requireInstitution} from '../catalogue';
 import type {Context} from '../context';
+import {byChineseName} from '../institutions/prominence';
 import {openForecast, type Forecast} from '../prediction/forecast';
 import {tableOf} from '../prediction/line-keys';
-
-const PINYIN = new Intl.Collator('zh');
 
 /** An institution in both 一批 and 二批 has a line for one; a program stands in for the other. */
 const lineInStage = (line: Line | null, programs: Line[], stage: Stage | null): Line | null =>
@@ -72,7 +71,7 @@ export const readSlotOptions = async (
         tier: caller.vip ? line.tier : null,
     });
     const byName = (a: SlotOption, b: SlotOption) =>
-        b.lastYear - a.lastYear || PINYIN.compare(a.name, b.name);
+        b.lastYear - a.lastYear || byChineseName(a.name, b.name);
     return {
         sample: forecast.sample,
         groups: groups.map(group => toOption(group, group.code, group.code)).sort(byName),

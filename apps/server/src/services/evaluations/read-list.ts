@@ -3,11 +3,11 @@ import {STAGE_NAMES, type Stage} from '@college-advisor/contract/line-traits';
 import type {ResultView} from '@college-advisor/contract/prediction';
 import {PROVINCES, type FilingRule} from '@college-advisor/contract/provinces';
 import {scoreSlot, type ScoredSlot} from '@college-advisor/core/evaluation/score-slot';
-import {foldForSearch} from '@college-advisor/core/institution-filter';
 import {KINDS} from '@college-advisor/core/prediction/cut';
 import type {Catalogue} from '../catalogue';
 import type {Forecast} from '../prediction/forecast';
 import {invalidFields} from '../refusal';
+import {withCurrentCodes} from './current-codes';
 import {offerOf} from './offers';
 
 /** A list that the province's form would accept, scored for one student. */
@@ -29,33 +29,6 @@ const refuseIfAny = (problems: Problem[]): void => {
     if (problems.length > 0) {
         throw invalidFields(Object.fromEntries(problems));
     }
-};
-
-/** 8, ０８ and 第08组 are one group. */
-const foldGroupCode = (code = ''): string =>
-    foldForSearch(code)
-        .replace(/\s|第|专业组|组/gu, '')
-        .replace(/^0+(?=.)/u, '');
-
-/**
- * Spells a slot's codes as the figures do today. A group's is typed by hand, and a draft can hold a
- * program's from before the catalogue listed it.
- */
-const withCurrentCodes = (forecast: Forecast, input: SlotInput): SlotInput => {
-    const {institutionId, groupCode: typed, programCodes} = input;
-    const groups = typed
-        ? forecast.chancesAt(institutionId, 'groups').map(group => group.groupCode)
-        : [];
-    return {
-        ...input,
-        groupCode:
-            typed && !groups.includes(typed)
-                ? (groups.find(code => foldGroupCode(code) === foldGroupCode(typed)) ?? typed)
-                : typed,
-        programCodes: programCodes.map(
-            code => forecast.line(institutionId, code)?.programCode ?? code,
-        ),
-    };
 };
 
 /** The stages that a slot could be filed in; empty where the figures name none. */

@@ -8,6 +8,12 @@ import type {OpenMarket} from './markets';
 export const usualElectives = (open: OpenMarket, {kind, row}: LineRef): string | null =>
     open.programs.usualElectivesOf(textAt(tableOf(open, kind), 'baseName', row));
 
+/** Whether a published requirement leaves a line open to these subjects. */
+export const admits =
+    (subjects: Subject[]) =>
+    (requirement: string | null): boolean =>
+        checkElectives(requirement, null, subjects) !== 'ineligible';
+
 const ownEligibility = (open: OpenMarket, line: LineRef, subjects: Subject[]): Eligibility =>
     checkElectives(
         textAt(tableOf(open, line.kind), 'electives', line.row),

@@ -5,7 +5,6 @@ import type {
     ResultRow,
     ResultView,
 } from '@college-advisor/contract/prediction';
-import {checkElectives} from '@college-advisor/core/names/electives';
 import {
     assignGroups,
     firstRows,
@@ -15,7 +14,7 @@ import {
 } from '@college-advisor/core/results/groups';
 import {keepWhere, type Selection} from '@college-advisor/core/results/selection';
 import {chanceOf, type Applicant} from './chances';
-import {eligibilityOf, lineOpenTo} from './electives';
+import {admits, eligibilityOf, lineOpenTo} from './electives';
 import {tableOf, type LineRef} from './line-keys';
 import {selectRows} from './select-rows';
 
@@ -30,8 +29,7 @@ const indexOf = (group: ResultGroup) => (group === 'unrated' ? UNRATED : TIERS.i
 /** Takes out the institutions' lines that the electives rule out, and finds groups to stand in. */
 const replaceClosedLines = ({open, subjects}: Applicant, selection: Selection) => {
     const before = selection.slice();
-    const allowed = (text: string | null) => checkElectives(text, null, subjects) !== 'ineligible';
-    keepWhere(selection, tableOf(open, 'institutions'), 'electives', allowed);
+    keepWhere(selection, tableOf(open, 'institutions'), 'electives', admits(subjects));
     const standIns = new Map<number, LineRef>();
     before.forEach((selected, row) => {
         const line = selected && !selection[row] && lineOpenTo(open, row, subjects);

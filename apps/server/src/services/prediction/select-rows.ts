@@ -5,12 +5,12 @@ import {
     institutionMatcher,
     keywordMatcher,
 } from '@college-advisor/core/institution-filter';
-import {checkElectives} from '@college-advisor/core/names/electives';
 import {memoise} from '@college-advisor/core/names/memoise';
 import {rowsOf} from '@college-advisor/core/prediction/histories';
 import type {Histories} from '@college-advisor/core/prediction/market';
 import {keepWhere, selectAll, type Selection} from '@college-advisor/core/results/selection';
 import type {Applicant} from './chances';
+import {admits} from './electives';
 import {tableOf} from './line-keys';
 
 /** Lines for a few programs only. As rows they would pass for the whole institution's. */
@@ -61,9 +61,7 @@ export const selectRows = (
         });
     }
     if (view === 'programs' && subjects.length > 0) {
-        const allowed = (text: string | null) =>
-            checkElectives(text, null, subjects) !== 'ineligible';
-        keepWhere(selection, table, 'electives', allowed);
+        keepWhere(selection, table, 'electives', admits(subjects));
     }
     if (program && view === 'programs') {
         const matches = keywordMatcher(program);
