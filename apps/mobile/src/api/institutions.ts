@@ -13,7 +13,7 @@ import {
 } from '@college-advisor/contract/institution-search';
 import {api, BY_PAGE} from './base-api';
 
-export type SearchFilters = Omit<InstitutionSearch, 'page' | 'pageSize'>;
+type SearchFilters = Omit<InstitutionSearch, 'page' | 'pageSize'>;
 
 export const {
     useInstitutionsInfiniteQuery,

@@ -1,11 +1,11 @@
 import {useTestReportsInfiniteQuery, useTestStatusQuery} from '../../api/assessments';
 import {useAccount, useAppNavigation} from '../../app/hooks';
 import {Card} from '../shared/Card';
+import {Footnote} from '../shared/Footnote';
 import {MenuRow} from '../shared/MenuRow';
 import {Notice} from '../shared/Notice';
 import {QueryState} from '../shared/QueryState';
 import {Screen} from '../shared/Screen';
-import {Text} from '../shared/Text';
 import {TestCard} from './TestCard';
 import {DISCLAIMER} from './wording';
 
@@ -40,9 +40,7 @@ export const AssessmentsScreen = () => {
             <QueryState query={status} keepOnFailure>
                 {({items}) => items.map(item => <TestCard key={item.test} status={item} />)}
             </QueryState>
-            <Text variant="caption" color="secondary">
-                {DISCLAIMER}
-            </Text>
+            <Footnote>{DISCLAIMER}</Footnote>
         </Screen>
     );
 };

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {useAppNavigation} from '../../app/hooks';
 import {spacing} from '../../config/theme';
 import {Card} from '../shared/Card';
+import {Footnote} from '../shared/Footnote';
 import {ListRow} from '../shared/ListRow';
 import {Notice} from '../shared/Notice';
 import {Text} from '../shared/Text';
@@ -60,9 +61,7 @@ export const ResultView = ({result}: {result: TestResult}) => (
             </Card>
         ))}
         <SuggestedPrograms programs={result.programs} />
-        <Text variant="caption" color="secondary">
-            {DISCLAIMER}
-        </Text>
+        <Footnote>{DISCLAIMER}</Footnote>
     </>
 );
 

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors, spacing} from '../../config/theme';
 import {Bar} from '../shared/Bar';
 import {Card} from '../shared/Card';
+import {Footnote} from '../shared/Footnote';
 import {Text} from '../shared/Text';
 import {TEST_LOOKS} from './wording';
 
@@ -30,9 +31,7 @@ export const ScoreChart = ({result: {test, scores}}: {result: TestResult}) => {
                     </Text>
                 </View>
             ))}
-            <Text variant="caption" color="secondary">
-                {TEST_LOOKS[test].scoreNote}
-            </Text>
+            <Footnote>{TEST_LOOKS[test].scoreNote}</Footnote>
         </Card>
     );
 };

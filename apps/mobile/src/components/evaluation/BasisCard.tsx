@@ -2,7 +2,7 @@ import {SUBJECT_NAMES} from '@college-advisor/contract/enums';
 import type {Evaluation} from '@college-advisor/contract/evaluation-report';
 import {formatDateTime} from '../../utils/format';
 import {Card} from '../shared/Card';
-import {Text} from '../shared/Text';
+import {Footnote} from '../shared/Footnote';
 
 /** What the report froze. */
 export const BasisCard = ({report}: {report: Evaluation}) => {
@@ -23,14 +23,7 @@ export const BasisCard = ({report}: {report: Evaluation}) => {
     ];
     return (
         <Card title="评估依据">
-            {notes.map(
-                note =>
-                    note && (
-                        <Text key={note} variant="caption" color="secondary">
-                            {note}
-                        </Text>
-                    ),
-            )}
+            {notes.map(note => note && <Footnote key={note}>{note}</Footnote>)}
         </Card>
     );
 };

@@ -5,6 +5,7 @@ import {ruleOf} from '../../app/place-choice';
 import {slotLimit, type Draft} from '../../app/slices/listDraft';
 import {colors} from '../../config/theme';
 import {Card} from '../shared/Card';
+import {Footnote} from '../shared/Footnote';
 import {IconButton} from '../shared/IconButton';
 import {optionsOf} from '../shared/options';
 import {SegmentedSwitch} from '../shared/SegmentedSwitch';
@@ -32,10 +33,10 @@ export const DraftSettings = ({draft, onBatch, onCount}: Props) => {
             <View style={styles.row}>
                 <View style={styles.words}>
                     <Text variant="rowTitle">志愿个数</Text>
-                    <Text variant="caption" color="secondary">
+                    <Footnote>
                         {`${PROVINCES[province].name}可填 ${choices} 个`}
                         {choices > count && `，这里评估 ${count} 个`}
-                    </Text>
+                    </Footnote>
                 </View>
                 <IconButton
                     icon="minus"

@@ -1,10 +1,9 @@
 import {PROVINCES} from '@college-advisor/contract/provinces';
-import {StyleSheet, View} from 'react-native';
 import {useAccount, useAppSelector} from '../../app/hooks';
 import {selectListDrafts} from '../../app/slices/listDraft';
 import type {ScreenProps} from '../../config/routes/root';
-import {spacing} from '../../config/theme';
 import {Button} from '../shared/Button';
+import {ButtonRow} from '../shared/ButtonRow';
 import {Notice} from '../shared/Notice';
 import {Screen} from '../shared/Screen';
 import {Text} from '../shared/Text';
@@ -34,7 +33,7 @@ export const EditorScreen = ({route, navigation}: ScreenProps<'EvaluationEditor'
                     填志愿表免费；帮我填和评估需要 VIP
                 </Text>
             )}
-            <View style={styles.buttons}>
+            <ButtonRow>
                 {draft.slots.length < draft.count && (
                     <Button
                         variant="secondary"
@@ -42,7 +41,6 @@ export const EditorScreen = ({route, navigation}: ScreenProps<'EvaluationEditor'
                         icon={lock}
                         loading={editor.proposing}
                         onPress={editor.propose}
-                        style={styles.button}
                     />
                 )}
                 <Button
@@ -51,9 +49,8 @@ export const EditorScreen = ({route, navigation}: ScreenProps<'EvaluationEditor'
                     disabled={draft.slots.length === 0}
                     loading={editor.evaluating}
                     onPress={editor.evaluate}
-                    style={styles.button}
                 />
-            </View>
+            </ButtonRow>
         </>
     );
 
@@ -83,8 +80,3 @@ export const EditorScreen = ({route, navigation}: ScreenProps<'EvaluationEditor'
         </Screen>
     );
 };
-
-const styles = StyleSheet.create({
-    buttons: {flexDirection: 'row', gap: spacing.sm},
-    button: {flex: 1},
-});

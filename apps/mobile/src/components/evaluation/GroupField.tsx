@@ -1,10 +1,10 @@
 import type {SlotOption} from '@college-advisor/contract/evaluation-editor';
 import type {ComponentProps} from 'react';
 import {joinDetails} from '../../utils/format';
+import {chanceText, ELIGIBILITY_WARNINGS} from '../shared/analysis/wording';
 import {Chip} from '../shared/Chip';
 import {ChipRow} from '../shared/ChipGroup';
 import {TextField} from '../shared/TextField';
-import {chanceText, ELIGIBILITY_WARNINGS} from './wording';
 
 interface Props {
     groups: SlotOption[];

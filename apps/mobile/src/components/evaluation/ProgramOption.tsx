@@ -3,11 +3,12 @@ import {STAGE_NAMES} from '@college-advisor/contract/line-traits';
 import {StyleSheet, View} from 'react-native';
 import {colors, spacing} from '../../config/theme';
 import {joinDetails} from '../../utils/format';
+import {chanceText, ELIGIBILITY_WARNINGS} from '../shared/analysis/wording';
+import {Footnote} from '../shared/Footnote';
 import {Icon} from '../shared/Icon';
 import {Tag, TagRow, TierTag} from '../shared/Tag';
 import {Text} from '../shared/Text';
 import {Touchable} from '../shared/Touchable';
-import {chanceText, ELIGIBILITY_WARNINGS} from './wording';
 
 type ProgramChoice = SlotOptions['programs'][number];
 
@@ -36,13 +37,13 @@ export const ProgramOption = ({program, chosen, disabled, onPress}: Props) => {
                 <TagRow>
                     {label && <Tag label={label} tone="amber" />}
                     {warning && <Tag label={warning} tone="danger" />}
-                    <Text variant="caption" color="secondary">
+                    <Footnote>
                         {joinDetails(
                             groupCode && `专业组 ${groupCode}`,
                             stage && STAGE_NAMES[stage],
                             `最近记录 ${lastYear} 年`,
                         )}
-                    </Text>
+                    </Footnote>
                 </TagRow>
             </View>
             {tier && (

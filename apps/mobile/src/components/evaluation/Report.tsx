@@ -1,10 +1,9 @@
 import type {Advice, Evaluation} from '@college-advisor/contract/evaluation-report';
 import {PROVINCES} from '@college-advisor/contract/provinces';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useAppNavigation, useProfile} from '../../app/hooks';
-import {spacing} from '../../config/theme';
 import {Button} from '../shared/Button';
+import {ButtonRow} from '../shared/ButtonRow';
 import {Card} from '../shared/Card';
 import {Dialog} from '../shared/Dialog';
 import {MenuRow} from '../shared/MenuRow';
@@ -64,17 +63,16 @@ export const Report = ({report}: {report: Evaluation}) => {
         <>
             {outdated && <Notice kind="warning" message="考生信息改过了，报告还是改之前的" />}
             <ListFailure error={actions.error} />
-            <View style={styles.buttons}>
-                <Button variant="secondary" label="修改志愿" onPress={edit} style={styles.button} />
+            <ButtonRow>
+                <Button variant="secondary" label="修改志愿" onPress={edit} />
                 <Button
                     variant={outdated ? 'primary' : 'secondary'}
                     label="重新评估"
                     loading={actions.busy && !actions.lastFix}
                     disabled={actions.busy}
                     onPress={actions.evaluateAgain}
-                    style={styles.button}
                 />
-            </View>
+            </ButtonRow>
         </>
     ) : (
         <Notice
@@ -129,8 +127,3 @@ export const Report = ({report}: {report: Evaluation}) => {
         </Screen>
     );
 };
-
-const styles = StyleSheet.create({
-    buttons: {flexDirection: 'row', gap: spacing.sm},
-    button: {flex: 1},
-});

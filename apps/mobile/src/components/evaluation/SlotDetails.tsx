@@ -2,7 +2,10 @@ import type {CutOff} from '@college-advisor/contract/chance';
 import type {ProgramTerms, SlotReport} from '@college-advisor/contract/evaluation-report';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../../config/theme';
-import {DASH, formatNumber, joinDetails} from '../../utils/format';
+import {formatNumber, joinDetails} from '../../utils/format';
+import {signed} from '../shared/analysis/wording';
+import {FigureTable} from '../shared/FigureTable';
+import {Footnote} from '../shared/Footnote';
 import {Text} from '../shared/Text';
 
 const BASIS_NAMES: Record<SlotReport['basis'], string> = {
@@ -11,40 +14,19 @@ const BASIS_NAMES: Record<SlotReport['basis'], string> = {
     program: '专业线',
 };
 
-const TableRow = ({cells, head}: {cells: string[]; head?: boolean}) => (
-    <View style={styles.row}>
-        {cells.map((cell, column) => (
-            <Text
-                key={column}
-                variant="caption"
-                color={head ? 'secondary' : 'text'}
-                align={column ? 'right' : undefined}
-                style={styles.cell}>
-                {cell}
-            </Text>
-        ))}
-    </View>
-);
-
-const marginText = (margin: number | null) =>
-    margin === null ? DASH : `${margin > 0 ? '+' : ''}${margin}`;
-
 const CutOffs = ({title, history}: {title: string; history: CutOff[]}) =>
     history.length > 0 && (
         <View>
             <Text bold>{title}</Text>
-            <TableRow head cells={['年份', '最低分', '最低位次', '比批次线']} />
-            {history.map(({year, minScore, minRank, margin}) => (
-                <TableRow
-                    key={year}
-                    cells={[
-                        `${year}`,
-                        formatNumber(minScore),
-                        formatNumber(minRank),
-                        marginText(margin),
-                    ]}
-                />
-            ))}
+            <FigureTable
+                head={['年份', '最低分', '最低位次', '比批次线']}
+                rows={history.map(({year, minScore, minRank, margin}) => [
+                    `${year}`,
+                    formatNumber(minScore),
+                    formatNumber(minRank),
+                    signed(margin),
+                ])}
+            />
         </View>
     );
 
@@ -75,11 +57,11 @@ export const SlotDetails = ({slot}: {slot: SlotReport}) => {
                             {describeProgram(program)}
                         </Text>
                     ))}
-                    <Text variant="caption" color="secondary">
+                    <Footnote>
                         {reassignment.total > reassignment.programs.length &&
                             '这里只列出有报考条件和分数较低的。'}
                         实际范围以今年的招生计划为准。
-                    </Text>
+                    </Footnote>
                 </View>
             )}
         </View>
@@ -93,6 +75,4 @@ const styles = StyleSheet.create({
         borderRadius: radii.cell,
         backgroundColor: colors.page,
     },
-    row: {flexDirection: 'row'},
-    cell: {flex: 1},
 });

@@ -4,6 +4,8 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, spacing} from '../../config/theme';
 import {formatNumber, joinDetails} from '../../utils/format';
+import {chanceText, ELIGIBILITY_WARNINGS} from '../shared/analysis/wording';
+import {Footnote} from '../shared/Footnote';
 import {Icon} from '../shared/Icon';
 import {Tag, TagRow, TierTag} from '../shared/Tag';
 import {Text} from '../shared/Text';
@@ -11,7 +13,7 @@ import {Touchable} from '../shared/Touchable';
 import {ChanceBar} from './ChanceBar';
 import {SlotDetails} from './SlotDetails';
 import {SlotNumber} from './SlotNumber';
-import {chanceText, describeFiling, ELIGIBILITY_WARNINGS, STATUS_NAMES} from './wording';
+import {describeFiling, STATUS_NAMES} from './wording';
 
 interface Props {
     slot: SlotReport;
@@ -43,11 +45,7 @@ const Tags = ({slot, rejectionRisk, compared}: Props) => {
             {slot.label && <Tag label={slot.label} tone="amber" />}
             {slot.insufficientData && <Tag label="数据不足" />}
             {change && <Tag label={change} tone="accent" />}
-            {filing !== '' && (
-                <Text variant="caption" color="secondary">
-                    {filing}
-                </Text>
-            )}
+            {filing !== '' && <Footnote>{filing}</Footnote>}
         </TagRow>
     );
 };
@@ -84,7 +82,6 @@ export const SlotResult = (props: Props) => {
                         text={chanceText(probability)}
                     />
                 ))}
-
                 {slot.landingChance !== null && (
                     <ChanceBar
                         landing
@@ -101,9 +98,7 @@ export const SlotResult = (props: Props) => {
                         <Text variant="caption" color="secondary" style={styles.words}>
                             {`${latest.year} 年最低 ${formatNumber(latest.minScore)} 分 · 位次 ${formatNumber(latest.minRank)}`}
                         </Text>
-                        <Text variant="caption" color="secondary">
-                            {open ? '收起' : '详情'}
-                        </Text>
+                        <Footnote>{open ? '收起' : '详情'}</Footnote>
                         <Icon name={open ? 'chevronUp' : 'chevronDown'} size={16} />
                     </Touchable>
                 )}

@@ -1,7 +1,7 @@
 import type {Evaluation, SlotReport} from '@college-advisor/contract/evaluation-report';
 import {Card} from '../shared/Card';
+import {Footnote} from '../shared/Footnote';
 import {Notice} from '../shared/Notice';
-import {Text} from '../shared/Text';
 import {landingPercents} from './landing-percents';
 import {SlotResult} from './SlotResult';
 import {overallText} from './wording';
@@ -21,12 +21,12 @@ export const SlotResults = ({report}: {report: Evaluation}) => {
     );
     return (
         <Card title="可能落在哪里">
-            <Text variant="caption" color="secondary">
+            <Footnote>
                 过线概率只看这一个志愿，蓝条是各专业的过线概率。红条是最终投进这里的机会：前面的都没投上，才轮得到它。
                 {slots.some(programsLookEasier) &&
                     '专业比志愿本身的概率高时，它可能在别的专业组或校区，请按低的打算。'}
                 {rejected.length > 0 && '这些机会都没有扣除退档的风险。'}
-            </Text>
+            </Footnote>
             {slots.map((slot, index) => (
                 <SlotResult
                     key={index}

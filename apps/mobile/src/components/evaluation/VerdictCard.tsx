@@ -3,6 +3,7 @@ import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, spacing, tones} from '../../config/theme';
 import {Card} from '../shared/Card';
+import {Footnote} from '../shared/Footnote';
 import {Icon} from '../shared/Icon';
 import {SampleNotice} from '../shared/Notice';
 import {Ring} from '../shared/Ring';
@@ -51,9 +52,9 @@ const Figures = ({report}: {report: Evaluation}) => {
                     这两个数没有扣除退档的风险，不能因此放心。
                 </Text>
             )}
-            <Text variant="caption" color="secondary">
+            <Footnote>
                 两个数都是至少投进一个志愿的机会。各校分数线常一起涨跌，公式往往算得偏高；校正后概率已按往年结果调整，请以它为准。
-            </Text>
+            </Footnote>
         </View>
     );
 };
@@ -65,9 +66,7 @@ export const VerdictCard = ({report, children}: PropsWithChildren<{report: Evalu
     return (
         <Card>
             <SampleNotice sample={report.sample} />
-            <Text variant="caption" color="secondary">
-                {`${describeCohort(report)}\n${describeStanding(report.student)}`}
-            </Text>
+            <Footnote>{`${describeCohort(report)}\n${describeStanding(report.student)}`}</Footnote>
             <View style={styles.headline}>
                 <Icon
                     name={verdict === 'sound' ? 'checkCircle' : 'warning'}

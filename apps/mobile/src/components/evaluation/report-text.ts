@@ -1,9 +1,9 @@
 import {TIER_NAMES} from '@college-advisor/contract/enums';
 import type {Evaluation, SlotReport} from '@college-advisor/contract/evaluation-report';
 import {formatDate, joinDetails} from '../../utils/format';
+import {chanceText} from '../shared/analysis/wording';
 import {
     backtestLabel,
-    chanceText,
     describeCohort,
     describeFiling,
     describeStanding,

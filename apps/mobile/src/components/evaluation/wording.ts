@@ -6,8 +6,7 @@ import type {
     ReportStudent,
     SlotReport,
 } from '@college-advisor/contract/evaluation-report';
-import type {Eligibility} from '@college-advisor/contract/line-traits';
-import {formatOverall, formatProbability} from '@college-advisor/contract/probability-text';
+import {formatOverall} from '@college-advisor/contract/probability-text';
 import {PROVINCES} from '@college-advisor/contract/provinces';
 import type {Tone} from '../../config/theme';
 import {DASH, formatNumber, joinDetails} from '../../utils/format';
@@ -26,9 +25,6 @@ export const STATUS_NAMES: Record<SlotReport['status'], string | null> = {
     ineligible: '选科不符',
     belowBatchLine: '未到批次线',
 };
-
-export const chanceText = (chance: number | null): string =>
-    chance === null ? DASH : formatProbability(chance);
 
 export const overallText = (chance: number | null): string =>
     chance === null ? DASH : formatOverall(chance);
@@ -59,11 +55,6 @@ export const describeFiling = ({groupCode, acceptsReassignment}: NamedSlot): str
 
 export const programNames = ({programs}: NamedSlot): string =>
     programs.map(({name}) => name).join('、');
-
-export const ELIGIBILITY_WARNINGS: Partial<Record<Eligibility, string>> = {
-    ineligible: '选科不符',
-    likelyMismatch: '选科可能不符',
-};
 
 /** The sample label and the batch line have more prominent places of their own. */
 const SAID_ELSEWHERE = ['sampleFigures', 'belowBatchLine', 'belowPastBatchLine'];

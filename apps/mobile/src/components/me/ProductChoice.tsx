@@ -1,6 +1,7 @@
 import type {Product} from '@college-advisor/contract/vip';
 import {StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../../config/theme';
+import {Footnote} from '../shared/Footnote';
 import {Text} from '../shared/Text';
 import {Touchable} from '../shared/Touchable';
 import {formatPrice} from './wording';
@@ -29,9 +30,7 @@ export const ProductChoice = ({products, chosen, onChoose}: Props) => (
                         {formatPrice(priceFen)}
                     </Text>
                     {priceFen < listPriceFen && (
-                        <Text variant="caption" color="secondary">
-                            原价 {formatPrice(listPriceFen)}
-                        </Text>
+                        <Footnote>原价 {formatPrice(listPriceFen)}</Footnote>
                     )}
                 </Touchable>
             );

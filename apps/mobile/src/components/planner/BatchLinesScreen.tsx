@@ -8,11 +8,11 @@ import {groupBy} from '../../utils/group-by';
 import {Button} from '../shared/Button';
 import {Card} from '../shared/Card';
 import {EmptyState} from '../shared/EmptyState';
+import {Footnote} from '../shared/Footnote';
 import {ListRow} from '../shared/ListRow';
 import {SampleNotice} from '../shared/Notice';
 import {QueryState} from '../shared/QueryState';
 import {Screen} from '../shared/Screen';
-import {Text} from '../shared/Text';
 
 type Line = BatchLines['items'][number];
 
@@ -61,9 +61,9 @@ const Years = ({items, sample}: BatchLines) => {
     return (
         <>
             <SampleNotice sample={sample} />
-            <Text variant="caption" color="secondary">
+            <Footnote>
                 批次线（省控线）是填报一个批次的最低分数。特殊类型招生控制线用于强基计划、高校专项等，常被当作原来的一本线。
-            </Text>
+            </Footnote>
             {[...groupBy(items, headingOf)].map(([title, lines]) => (
                 <YearCard key={title} title={title} lines={lines} />
             ))}

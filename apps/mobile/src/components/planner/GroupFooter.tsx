@@ -1,8 +1,8 @@
 import type {ResultView} from '@college-advisor/contract/prediction';
 import {useAccount, useAppNavigation} from '../../app/hooks';
+import {useVipAction} from '../../app/use-vip-action';
 import {Button} from '../shared/Button';
 import {countText, GROUP_NAMES, type Group} from './groups';
-import {useVipAction} from './use-planner';
 
 /** Leads to the rows of a tier that are not on screen. A folded tier opens for anyone. */
 export const GroupFooter = ({group, total, items, view}: Group & {view: ResultView}) => {

@@ -2,15 +2,16 @@ import {STRATEGY_NAMES} from '@college-advisor/contract/enums';
 import type {Prediction} from '@college-advisor/contract/prediction';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useVipAction} from '../../app/use-vip-action';
 import {spacing} from '../../config/theme';
-import {Chip} from '../shared/Chip';
+import {FilterButton} from '../shared/catalogue/FilterChip';
+import {Footnote} from '../shared/Footnote';
 import {countFilters} from '../shared/InstitutionFilterSheet';
 import {optionsOf} from '../shared/options';
 import {SearchBox} from '../shared/SearchBox';
-import {Text} from '../shared/Text';
 import {UnderlineTabs} from '../shared/UnderlineTabs';
 import {ResultFilterSheet} from './ResultFilterSheet';
-import {usePlanner, useVipAction} from './use-planner';
+import {usePlanner} from './use-planner';
 
 const STRATEGIES = optionsOf(STRATEGY_NAMES);
 
@@ -26,7 +27,6 @@ export const ResultControls = ({prediction}: {prediction?: Prediction}) => {
     const asVip = useVipAction();
     const [filtering, setFiltering] = useState(false);
     const {program, ...inSheet} = filters;
-    const count = countFilters(inSheet);
 
     return (
         <View style={styles.controls}>
@@ -39,11 +39,9 @@ export const ResultControls = ({prediction}: {prediction?: Prediction}) => {
                         onChange={chosen => change({strategy: chosen})}
                     />
                 </View>
-                <Chip
-                    role="button"
-                    surface="page"
-                    label={count > 0 ? `筛选 ${count}` : '筛选'}
-                    selected={count > 0}
+                <FilterButton
+                    narrow
+                    count={countFilters(inSheet)}
                     onPress={() => asVip('筛选推荐结果', () => setFiltering(true))}
                 />
             </View>
@@ -63,11 +61,7 @@ export const ResultControls = ({prediction}: {prediction?: Prediction}) => {
                     />
                 </View>
             )}
-            {prediction && strategy !== 'balanced' && (
-                <Text variant="caption" color="secondary">
-                    {orderText(prediction)}
-                </Text>
-            )}
+            {prediction && strategy !== 'balanced' && <Footnote>{orderText(prediction)}</Footnote>}
             <ResultFilterSheet
                 visible={filtering}
                 stages={prediction?.stages ?? []}

@@ -4,6 +4,7 @@ import {memo} from 'react';
 import {joinDetails} from '../../utils/format';
 import {ChanceRow} from '../shared/analysis/ChanceRow';
 import {lineName} from '../shared/analysis/wording';
+import {Footnote} from '../shared/Footnote';
 import {Text} from '../shared/Text';
 
 interface Props {
@@ -28,11 +29,7 @@ export const ResultRowView = memo(({row, batch, last}: Props) => {
             badges={row.badges}
             last={last}>
             {row.programName || row.groupCode ? <Text>{lineName(row)}</Text> : null}
-            {detail ? (
-                <Text variant="caption" color="secondary">
-                    {detail}
-                </Text>
-            ) : null}
+            {detail ? <Footnote>{detail}</Footnote> : null}
         </ChanceRow>
     );
 });

@@ -3,18 +3,19 @@ import {type Batch, type ScoreMode} from '@college-advisor/contract/enums';
 import {useState, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useProfile} from '../../app/hooks';
+import {useVipAction} from '../../app/use-vip-action';
 import {spacing} from '../../config/theme';
 import {cohortName} from '../../utils/cohort-name';
 import {joinDetails} from '../../utils/format';
 import {ScoreForm} from '../shared/analysis/ScoreForm';
 import {Button} from '../shared/Button';
+import {Footnote} from '../shared/Footnote';
 import {Notice} from '../shared/Notice';
 import {optionsOf} from '../shared/options';
 import {SegmentedSwitch} from '../shared/SegmentedSwitch';
 import {SummaryCard} from '../shared/SummaryCard';
 import {Text} from '../shared/Text';
 import {standingFigures} from './standing-figures';
-import {useVipAction} from './use-planner';
 
 const MODES = optionsOf<ScoreMode>({estimate: '预估成绩', real: '实际成绩'});
 
@@ -56,9 +57,9 @@ export const StandingCard = ({
                 </Text>
             )}
             {lines.length > 1 && (
-                <Text variant="caption" color="secondary">
+                <Footnote>
                     {joinDetails(...lines.map(({batchName, score}) => `${batchName} ${score}`))}
-                </Text>
+                </Footnote>
             )}
             <View style={styles.row}>
                 <View style={styles.modes}>

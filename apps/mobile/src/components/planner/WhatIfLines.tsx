@@ -2,7 +2,7 @@ import {TIERS} from '@college-advisor/contract/enums';
 import type {Prediction, ResultView} from '@college-advisor/contract/prediction';
 import {View} from 'react-native';
 import {formatNumber} from '../../utils/format';
-import {Text} from '../shared/Text';
+import {Footnote} from '../shared/Footnote';
 import {countText} from './groups';
 
 const SAFE_TIERS = TIERS.indexOf('fairlySafe') + 1;
@@ -22,10 +22,10 @@ export const WhatIfLines = ({prediction, view}: {prediction: Prediction; view: R
                         ? '的数量不变'
                         : `${change > 0 ? '共增加' : '共减少'} ${countText(Math.abs(change), view)}`;
                 return (
-                    <Text key={points} variant="caption" color="secondary">
+                    <Footnote key={points}>
                         {points > 0 ? '多' : '少'}考 {Math.abs(points)} 分：位次{' '}
                         {formatNumber(rank)}，保底、较稳{effect}
-                    </Text>
+                    </Footnote>
                 );
             })}
         </View>

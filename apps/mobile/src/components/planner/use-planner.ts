@@ -1,12 +1,6 @@
 import {PROVINCES} from '@college-advisor/contract/provinces';
 import type {ResultQuery} from '../../api/prediction';
-import {
-    useAccount,
-    useAppDispatch,
-    useAppNavigation,
-    useAppSelector,
-    useProfile,
-} from '../../app/hooks';
+import {useAccount, useAppDispatch, useAppSelector, useProfile} from '../../app/hooks';
 import {plannerChanged, selectPlannerSettings} from '../../app/slices/planner';
 
 const NO_FILTERS = {};
@@ -25,12 +19,4 @@ export const usePlanner = () => {
         filters: vip ? filters : NO_FILTERS,
     };
     return {request, change: (changes: Partial<ResultQuery>) => dispatch(plannerChanged(changes))};
-};
-
-/** Runs an action for a VIP, and opens the paywall for anyone else. */
-export const useVipAction = () => {
-    const {vip} = useAccount();
-    const navigation = useAppNavigation();
-    return (feature: string, action: () => void) =>
-        vip ? action() : navigation.navigate('Paywall', {reason: `${feature}是 VIP 功能`});
 };

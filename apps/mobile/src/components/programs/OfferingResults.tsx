@@ -6,13 +6,11 @@ import {
     type OfferingRow,
 } from '@college-advisor/contract/offerings';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useOfferingsInfiniteQuery} from '../../api/programs';
 import {useAppNavigation} from '../../app/hooks';
-import {spacing} from '../../config/theme';
 import {formatNumber} from '../../utils/format';
 import {filterWords} from '../shared/catalogue/filter-words';
-import {FilterChip} from '../shared/catalogue/FilterChip';
+import {SearchAndFilter} from '../shared/catalogue/FilterChip';
 import {offerText} from '../shared/catalogue/offer-text';
 import {OfferingSource} from '../shared/catalogue/OfferingSource';
 import {ResultCount} from '../shared/catalogue/ResultCount';
@@ -21,7 +19,6 @@ import {EmptyState} from '../shared/EmptyState';
 import {InstitutionRow} from '../shared/InstitutionRow';
 import {optionsOf} from '../shared/options';
 import {PagedList} from '../shared/PagedList';
-import {SearchBox} from '../shared/SearchBox';
 import {Text} from '../shared/Text';
 
 const basisOptions = (counts: OfferingList['counts']) =>
@@ -56,28 +53,20 @@ const Row = ({row}: {row: OfferingRow}) => {
 
 export const OfferingResults = ({codes}: {codes: string[]}) => {
     const [filters, setFilters] = useState<InstitutionFilters>({});
-    const [keyword, setKeyword] = useState('');
+
     const [basis, setBasis] = useState<OfferBasis>();
-    const query = useOfferingsInfiniteQuery({...filters, keyword, codes, basis});
+    const query = useOfferingsInfiniteQuery({...filters, codes, basis});
     const found = query.currentData?.pages[0];
     const counts = query.data?.pages[0]?.counts;
     const words = filterWords(filters);
     const clear = () => {
         setFilters({});
-        setKeyword('');
+
         setBasis(undefined);
     };
     const header = (
         <>
-            <View style={styles.controls}>
-                <SearchBox
-                    placeholder="搜索院校"
-                    value={keyword}
-                    onChange={setKeyword}
-                    style={styles.search}
-                />
-                <FilterChip value={filters} onChange={setFilters} />
-            </View>
+            <SearchAndFilter value={filters} onChange={setFilters} />
             {counts && (counts.category > 0 || basis) && (
                 <ChipChoice
                     scroll
@@ -102,7 +91,7 @@ export const OfferingResults = ({codes}: {codes: string[]}) => {
         </>
     );
     const empty =
-        keyword || basis || words.length > 0 ? (
+        filters.keyword || basis || words.length > 0 ? (
             <EmptyState title="没有符合条件的院校" action={{label: '清除筛选', onPress: clear}} />
         ) : (
             <EmptyState
@@ -124,8 +113,3 @@ export const OfferingResults = ({codes}: {codes: string[]}) => {
         />
     );
 };
-
-const styles = StyleSheet.create({
-    controls: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginTop: spacing.xs},
-    search: {flex: 1},
-});

@@ -9,11 +9,11 @@ import {Card} from '../shared/Card';
 import {Facts, Passages} from '../shared/catalogue/Facts';
 import {Chip} from '../shared/Chip';
 import {ChipRow} from '../shared/ChipGroup';
+import {Footnote} from '../shared/Footnote';
 import {QueryState} from '../shared/QueryState';
 import {ProgramRatingsSection} from '../shared/ratings/ProgramRatingsSection';
 import {Screen} from '../shared/Screen';
 import {SummaryCard} from '../shared/SummaryCard';
-import {Text} from '../shared/Text';
 import {NewTag} from './ProgramRow';
 
 const Profile = ({program}: {program: ProgramDetail}) => {
@@ -31,10 +31,10 @@ const Profile = ({program}: {program: ProgramDetail}) => {
                         选科要求: program.electives ?? DASH,
                     }}
                 />
-                <Text variant="caption" color="secondary">
+                <Footnote>
                     {program.electives ? '这是多数院校的选科要求' : '暂未收录常见的选科要求'}
                     ，请以本省招生计划为准。
-                </Text>
+                </Footnote>
             </Card>
             <Passages
                 passages={{

@@ -1,13 +1,12 @@
 import type {RankingRow} from '@college-advisor/contract/rankings';
 import {StyleSheet, View} from 'react-native';
+import {Footnote} from '../shared/Footnote';
 import {Text} from '../shared/Text';
 
 const Change = ({change}: {change: number}) => {
     const places = Math.abs(change);
     return change === 0 ? (
-        <Text variant="caption" color="secondary">
-            持平
-        </Text>
+        <Footnote>持平</Footnote>
     ) : (
         <Text variant="caption" color={change > 0 ? 'green' : 'amber'}>
             {`${change > 0 ? '升' : '降'} ${places}`}

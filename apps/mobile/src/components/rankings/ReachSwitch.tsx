@@ -1,8 +1,9 @@
 import {BATCH_NAMES} from '@college-advisor/contract/enums';
 import type {ReachMode, TableReach} from '@college-advisor/contract/reach';
 import {StyleSheet, View} from 'react-native';
-import {useAccount, useAppDispatch, useAppNavigation} from '../../app/hooks';
+import {useAccount, useAppDispatch} from '../../app/hooks';
 import {reachChosen} from '../../app/slices/reach';
+import {useVipAction} from '../../app/use-vip-action';
 import {colors, spacing} from '../../config/theme';
 import {formatNumber, joinDetails} from '../../utils/format';
 import {rankText} from '../shared/analysis/wording';
@@ -21,12 +22,10 @@ const describeBasis = ({batch, standing}: TableReach): string => {
 /** The foot of a table's first card. */
 export const ReachSwitch = ({reach: {mode, basis}}: {reach: ReachState}) => {
     const {vip} = useAccount();
-    const navigation = useAppNavigation();
+    const asVip = useVipAction();
     const dispatch = useAppDispatch();
     const choose = (chosen?: ReachMode) =>
-        vip
-            ? dispatch(reachChosen(chosen))
-            : navigation.navigate('Paywall', {reason: '在榜单上查看录取机会是 VIP 功能'});
+        asVip('在榜单上查看录取机会', () => dispatch(reachChosen(chosen)));
 
     return (
         <View style={styles.foot}>

@@ -6,7 +6,7 @@ import {useProfile} from '../../app/hooks';
 import {spacing} from '../../config/theme';
 import {ChanceTags} from '../shared/analysis/ChanceTags';
 import {describeCutOff, lineName} from '../shared/analysis/wording';
-import {Footnote} from '../shared/ratings/Footnote';
+import {Footnote} from '../shared/Footnote';
 import {TierTag} from '../shared/Tag';
 import {Text} from '../shared/Text';
 

@@ -1,15 +1,10 @@
 import type {InstitutionFilters} from '@college-advisor/contract/institution-traits';
-import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {useAppDispatch, useAppNavigation} from '../../app/hooks';
 import {reachChosen} from '../../app/slices/reach';
-import {spacing} from '../../config/theme';
 import {Explanations, Warnings} from '../shared/analysis/NoticeList';
-import {Chip} from '../shared/Chip';
+import {SearchAndFilter} from '../shared/catalogue/FilterChip';
 import {EmptyState} from '../shared/EmptyState';
-import {countFilters, InstitutionFilterSheet} from '../shared/InstitutionFilterSheet';
 import {Notice} from '../shared/Notice';
-import {SearchBox} from '../shared/SearchBox';
 import type {ReachState} from './use-reach';
 
 interface Props {
@@ -21,9 +16,9 @@ interface Props {
 /** Between a table's first card and its rows: what qualifies the chances, then search and filters. */
 export const TableControls = ({filters, onChange, reach: {basis, needsScore}}: Props) => {
     const navigation = useAppNavigation();
-    const [filtering, setFiltering] = useState(false);
+
     const notices = basis?.notices ?? [];
-    const count = countFilters(filters);
+
     return (
         <>
             {needsScore && (
@@ -35,29 +30,7 @@ export const TableControls = ({filters, onChange, reach: {basis, needsScore}}: P
             )}
             <Warnings notices={notices} />
             <Explanations notices={notices} />
-            <View style={styles.line}>
-                <SearchBox
-                    placeholder="搜索院校"
-                    value={filters.keyword ?? ''}
-                    onChange={keyword => onChange({...filters, keyword: keyword || undefined})}
-                    style={styles.search}
-                />
-                <Chip
-                    role="button"
-                    surface="page"
-                    icon="filter"
-                    label={count ? `筛选 ${count}` : '筛选'}
-                    selected={count > 0}
-                    onPress={() => setFiltering(true)}
-                />
-            </View>
-            <InstitutionFilterSheet
-                visible={filtering}
-                value={filters}
-                hide={['levels']}
-                onApply={onChange}
-                onClose={() => setFiltering(false)}
-            />
+            <SearchAndFilter value={filters} onChange={onChange} hide={['levels']} />
         </>
     );
 };
@@ -79,8 +52,3 @@ export const NoRows = ({onChange, reach, hint}: Omit<Props, 'filters'> & {hint: 
         />
     );
 };
-
-const styles = StyleSheet.create({
-    line: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-    search: {flex: 1},
-});

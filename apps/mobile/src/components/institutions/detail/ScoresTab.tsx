@@ -10,6 +10,7 @@ import {Card} from '../../shared/Card';
 import {SectionedList} from '../../shared/catalogue/SectionedList';
 import {EmptyState} from '../../shared/EmptyState';
 import {VipGate} from '../../shared/ErrorState';
+import {Footnote} from '../../shared/Footnote';
 import {ListRow} from '../../shared/ListRow';
 import {SampleNotice} from '../../shared/Notice';
 import {QueryState} from '../../shared/QueryState';
@@ -25,11 +26,7 @@ const renderGroup = ({title, lines}: RecordGroup, last: boolean) => (
         {lines.map(({figures, terms}, index) => (
             <View key={index}>
                 <Text>{figures}</Text>
-                {terms ? (
-                    <Text variant="caption" color="secondary">
-                        {terms}
-                    </Text>
-                ) : null}
+                {terms ? <Footnote>{terms}</Footnote> : null}
             </View>
         ))}
     </ListRow>

@@ -4,6 +4,7 @@ import {spacing} from '../../../config/theme';
 import {DASH} from '../../../utils/format';
 import {Card} from '../../shared/Card';
 import {Facts} from '../../shared/catalogue/Facts';
+import {Footnote} from '../../shared/Footnote';
 import {FirstClassSection} from '../../shared/ratings/FirstClassSection';
 import {GradesSection} from '../../shared/ratings/GradesSection';
 import {RankingsSection} from '../../shared/ratings/RankingsSection';
@@ -47,17 +48,15 @@ const MetricsCard = ({institution: {metrics, metricsSource}}: TabProps) => {
                             <Text variant="section" color="accent">
                                 {text}
                             </Text>
-                            <Text variant="caption" color="secondary">
-                                {label}
-                            </Text>
+                            <Footnote>{label}</Footnote>
                         </View>
                     ))}
                 </View>
             )}
-            <Text variant="caption" color="secondary">
+            <Footnote>
                 {known.length > 0 && metricsSource ? `来源：${metricsSource}。` : ''}
                 {unknown.length > 0 ? `暂未收录：${unknown.join('、')}。` : ''}
-            </Text>
+            </Footnote>
         </Card>
     );
 };

@@ -1,49 +1,19 @@
 import {BATCH_NAMES} from '@college-advisor/contract/enums';
 import type {ScoreTrend} from '@college-advisor/contract/figures';
 import {PROVINCES} from '@college-advisor/contract/provinces';
-import {ScrollView, StyleSheet, View} from 'react-native';
 import {useProfile} from '../../../app/hooks';
-import {spacing} from '../../../config/theme';
 import {cohortName} from '../../../utils/cohort-name';
 import {formatNumber} from '../../../utils/format';
 import {Card} from '../../shared/Card';
+import {FigureTable} from '../../shared/FigureTable';
+import {Footnote} from '../../shared/Footnote';
 import {LineChart} from '../../shared/LineChart';
 import {Text} from '../../shared/Text';
 
-type Year = ScoreTrend['years'][number];
-
-const COLUMNS: [head: string, textOf: (year: Year) => string][] = [
-    ['年份', ({year}) => `${year}`],
-    ['最低分', ({minScore}) => formatNumber(minScore)],
-    ['最低位次', ({minRank}) => formatNumber(minRank)],
-    ['批次线', ({batchLine}) => formatNumber(batchLine)],
+const rowOf = ({year, minScore, minRank, batchLine}: ScoreTrend['years'][number]) => [
+    `${year}`,
+    ...[minScore, minRank, batchLine].map(formatNumber),
 ];
-
-/** Laid out by column, so that each is as wide as its text needs at any size. */
-const YearTable = ({years}: {years: Year[]}) => {
-    const newestFirst = [...years].reverse();
-    const spoken = newestFirst.map(year =>
-        COLUMNS.map(([head, textOf]) => `${head} ${textOf(year)}`).join('，'),
-    );
-    return (
-        <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.grow}>
-            <View accessible role="group" aria-label={spoken.join('。')} style={styles.table}>
-                {COLUMNS.map(([head, textOf]) => (
-                    <View key={head} style={styles.column}>
-                        <Text variant="caption" color="secondary">
-                            {head}
-                        </Text>
-                        {newestFirst.map(year => (
-                            <Text key={year.year} bold={head === '最低分'}>
-                                {textOf(year)}
-                            </Text>
-                        ))}
-                    </View>
-                ))}
-            </View>
-        </ScrollView>
-    );
-};
 
 export const TrendCard = ({trend: {years, batch, derived}}: {trend: ScoreTrend}) => {
     const profile = useProfile();
@@ -77,19 +47,16 @@ export const TrendCard = ({trend: {years, batch, derived}}: {trend: ScoreTrend})
                     ]}
                 />
             )}
-            <YearTable years={years} />
-            <Text variant="caption" color="secondary">
+            <FigureTable
+                head={['年份', '最低分', '最低位次', '批次线']}
+                rows={years.map(rowOf).reverse()}
+            />
+            <Footnote>
                 批次线（省控线）是填报这个批次的门槛。跨年比较请看位次。
                 {continued ? `${firstNewExamYear} 年以前是${predecessor}的数据。` : ''}
                 {merged ? `${batchesMergedYear} 年本科批次合并，此前的批次线是一本或二本线。` : ''}
                 {derived ? '部分年份没有收录院校投档线，是由各专业录取分推算的。' : ''}
-            </Text>
+            </Footnote>
         </Card>
     );
 };
-
-const styles = StyleSheet.create({
-    grow: {flexGrow: 1},
-    table: {flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm},
-    column: {alignItems: 'flex-end', gap: spacing.sm},
-});

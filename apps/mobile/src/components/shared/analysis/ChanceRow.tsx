@@ -7,6 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../../app/hooks';
 import {tierColors, TOUCH_TARGET} from '../../../config/theme';
 import {DASH} from '../../../utils/format';
+import {Footnote} from '../Footnote';
 import {ListRow} from '../ListRow';
 import {Text} from '../Text';
 import {AddChance, canBeListed} from './AddChance';
@@ -48,9 +49,7 @@ export const ChanceRow = ({
             <Text variant="section" style={ink}>
                 {value}
             </Text>
-            <Text variant="caption" color="secondary">
-                {caption}
-            </Text>
+            <Footnote>{caption}</Footnote>
         </View>
     );
 
@@ -69,9 +68,7 @@ export const ChanceRow = ({
                 )
             }>
             {children}
-            <Text variant="caption" color="secondary">
-                {describeCutOff(latest)}
-            </Text>
+            <Footnote>{describeCutOff(latest)}</Footnote>
             <ChanceTags chance={chance} badges={badges} />
         </ListRow>
     );

@@ -3,6 +3,7 @@ import type {Badge} from '@college-advisor/contract/institution-traits';
 import {STAGE_NAMES} from '@college-advisor/contract/line-traits';
 import type {Tone} from '../../../config/theme';
 import {BadgeTags, Tag} from '../Tag';
+import {ELIGIBILITY_WARNINGS} from './wording';
 
 const BADGES_SHOWN = 2;
 
@@ -14,8 +15,7 @@ const tagsOf = (chance: Chance) => {
         [stage && STAGE_NAMES[stage], 'grey'],
         // Other lines carry their label in their title.
         [(programName ?? groupCode) && label, 'amber'],
-        [eligibility === 'ineligible' && '选科不符', 'danger'],
-        [eligibility === 'likelyMismatch' && '选科可能不符', 'danger'],
+        [ELIGIBILITY_WARNINGS[eligibility], 'danger'],
         [flags.includes('farBelow') && '分数偏低，需核对', 'amber'],
         [insufficientData && '数据不足', 'amber'],
         [flags.includes('swings') && '大小年', 'amber'],

@@ -1,8 +1,8 @@
 import type {ChanceDetail} from '@college-advisor/contract/chance';
 import type {Analysis} from '@college-advisor/contract/prediction';
 import {Card} from '../Card';
+import {Footnote} from '../Footnote';
 import {LineChart} from '../LineChart';
-import {Text} from '../Text';
 
 /** Cut-off ranks against the student's; scores, where the province publishes no ranks. */
 export const CutOffChart = ({analysis, line}: {analysis: Analysis; line: ChanceDetail}) => {
@@ -27,9 +27,7 @@ export const CutOffChart = ({analysis, line}: {analysis: Analysis; line: ChanceD
                 inverted={byRank}
             />
             {byRank && (
-                <Text variant="caption" color="secondary">
-                    越靠上越难考。虚线在圆点上方，说明按你的位次，那一年能过线。
-                </Text>
+                <Footnote>越靠上越难考。虚线在圆点上方，说明按你的位次，那一年能过线。</Footnote>
             )}
         </Card>
     );

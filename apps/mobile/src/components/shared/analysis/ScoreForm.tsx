@@ -7,8 +7,9 @@ import {useAccount, useProfile} from '../../../app/hooks';
 import {spacing} from '../../../config/theme';
 import {numberText, parseNumber} from '../../../utils/typed-number';
 import {Button} from '../Button';
+import {ButtonRow} from '../ButtonRow';
+import {Footnote} from '../Footnote';
 import {ErrorNotice} from '../Notice';
-import {Text} from '../Text';
 import {NumberField} from '../TextField';
 import {useForm} from '../use-form';
 
@@ -97,9 +98,7 @@ export const ScoreForm = ({mode, batch, onDone}: Props) => {
                         />
                         <NumberField label={rankLabel} style={styles.half} {...field('rank')} />
                     </View>
-                    <Text variant="caption" color="secondary">
-                        {hint}
-                    </Text>
+                    <Footnote>{hint}</Footnote>
                 </>
             )}
             <ErrorNotice
@@ -109,17 +108,10 @@ export const ScoreForm = ({mode, batch, onDone}: Props) => {
                         : form.failure
                 }
             />
-            <View style={styles.row}>
-                {onDone && (
-                    <Button variant="secondary" label="取消" onPress={onDone} style={styles.half} />
-                )}
-                <Button
-                    label="开始预测"
-                    loading={form.isSubmitting}
-                    onPress={form.submitForm}
-                    style={styles.half}
-                />
-            </View>
+            <ButtonRow>
+                {onDone && <Button variant="secondary" label="取消" onPress={onDone} />}
+                <Button label="开始预测" loading={form.isSubmitting} onPress={form.submitForm} />
+            </ButtonRow>
         </View>
     );
 };

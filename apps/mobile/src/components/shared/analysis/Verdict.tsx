@@ -6,6 +6,7 @@ import {useProfile} from '../../../app/hooks';
 import {spacing, tierColors} from '../../../config/theme';
 import {formatNumber, joinDetails} from '../../../utils/format';
 import {Card} from '../Card';
+import {Footnote} from '../Footnote';
 import {Ring} from '../Ring';
 import {TagRow, TierTag} from '../Tag';
 import {Text} from '../Text';
@@ -76,9 +77,7 @@ export const Verdict = ({analysis, line}: {analysis: Analysis; line: ChanceDetai
                             text={formatProbability(probability)}
                             color={tierColors[tier].text}
                         />
-                        <Text variant="caption" color="secondary">
-                            过线概率
-                        </Text>
+                        <Footnote>过线概率</Footnote>
                     </View>
                 )}
             </View>
@@ -97,9 +96,7 @@ export const Verdict = ({analysis, line}: {analysis: Analysis; line: ChanceDetai
                 ) : null}
             </View>
             {cautionsOf(line, electives.length > 0).map(text => (
-                <Text key={text} variant="caption" color="secondary">
-                    {text}
-                </Text>
+                <Footnote key={text}>{text}</Footnote>
             ))}
             {canBeListed(line) && <AddChance chance={line} batch={batch} variant="wide" />}
         </Card>

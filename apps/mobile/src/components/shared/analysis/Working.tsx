@@ -1,15 +1,16 @@
 import type {ChanceDetail, YearChance} from '@college-advisor/contract/chance';
 import type {Analysis} from '@college-advisor/contract/prediction';
 import {formatProbability} from '@college-advisor/contract/probability-text';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {colors, radii, spacing} from '../../../config/theme';
 import {DASH, formatNumber} from '../../../utils/format';
 import {Card} from '../Card';
+import {FigureTable} from '../FigureTable';
+import {Footnote} from '../Footnote';
 import {Text} from '../Text';
-import {signed} from './wording';
+import {chanceText, signed} from './wording';
 
 const weightText = (weight: number | null) => (weight === null ? DASH : String(+weight.toFixed(2)));
-const chanceText = (chance: number | null) => (chance === null ? DASH : formatProbability(chance));
 
 /** One row for each figure and one column for each year: four years fit a narrow phone. */
 const FIGURES: [name: string, text: (year: YearChance) => string][] = [
@@ -20,29 +21,6 @@ const FIGURES: [name: string, text: (year: YearChance) => string][] = [
     ['过线概率', year => chanceText(year.probability)],
     ['权重', year => weightText(year.weight)],
 ];
-
-const TableRow = ({name, cells, head}: {name: string; cells: string[]; head?: boolean}) => (
-    <View role="row" style={[styles.row, !head && styles.ruled]}>
-        <Text
-            role={head ? 'columnheader' : 'rowheader'}
-            variant="caption"
-            color="secondary"
-            style={styles.cell}>
-            {name}
-        </Text>
-        {cells.map((cell, column) => (
-            <Text
-                key={column}
-                role={head ? 'columnheader' : 'cell'}
-                variant="caption"
-                align="right"
-                bold={head}
-                style={styles.cell}>
-                {cell}
-            </Text>
-        ))}
-    </View>
-);
 
 const sumOf = (years: YearChance[], probability: number): string => {
     const terms = years
@@ -56,33 +34,28 @@ export const Working = ({analysis, line}: {analysis: Analysis; line: ChanceDetai
     const {restatedTo, spread, standing} = analysis;
     const {years, probability} = line;
     const summed = probability !== null && !standing.belowBatchLine;
-    const figures = FIGURES.map(([name, text]) => ({name, cells: years.map(text)})).filter(
-        ({cells}) => cells.some(cell => cell !== DASH),
+    const rows = FIGURES.filter(([, text]) => years.some(year => text(year) !== DASH)).map(
+        ([name, text]) => [name, ...years.map(text)],
     );
 
     return (
         <Card title={summed ? '概率是怎么算的' : '历年录取'}>
-            <View role="table" aria-label="历年录取数据">
-                <TableRow head name="年份" cells={years.map(({year}) => String(year))} />
-                {figures.map(figure => (
-                    <TableRow key={figure.name} {...figure} />
-                ))}
-            </View>
+            <FigureTable head={['年份', ...years.map(({year}) => `${year}`)]} rows={rows} />
             {summed && (
                 <>
                     <Text bold color="blue" style={styles.sum}>
                         {sumOf(years, probability)}
                     </Text>
-                    <Text variant="caption" color="secondary">
+                    <Footnote>
                         {restatedTo
                             ? `等效位次：每年的考生人数和招生计划不同，先把往年位次折算成相当于 ${restatedTo} 年的位次。`
                             : '可对照的记录较少，等效位次就是当年的最低位次。'}
-                    </Text>
-                    <Text variant="caption" color="secondary">
+                    </Footnote>
+                    <Footnote>
                         你的位次和等效位次相同时，那一年算
                         50%；你越靠前概率越高，越近的年份权重越大。算式：1 ÷ (1 + e^z)，z
                         =（你的位次 − 等效位次）÷（等效位次 × {Math.round(spread * 100)}%）。
-                    </Text>
+                    </Footnote>
                 </>
             )}
         </Card>
@@ -90,9 +63,6 @@ export const Working = ({analysis, line}: {analysis: Analysis; line: ChanceDetai
 };
 
 const styles = StyleSheet.create({
-    row: {flexDirection: 'row', paddingVertical: 6},
-    ruled: {borderTopWidth: 1, borderTopColor: colors.divider},
-    cell: {flex: 1},
     sum: {
         padding: spacing.md,
         borderRadius: radii.cell,

@@ -52,7 +52,7 @@ export const Passages = ({passages}: {passages: Record<string, string | string[]
 
 const styles = StyleSheet.create({
     fact: {flexDirection: 'row', gap: spacing.md},
-    label: {minWidth: 60},
+    label: {minWidth: 72},
     value: {flex: 1},
     missing: {paddingHorizontal: spacing.lg},
 });

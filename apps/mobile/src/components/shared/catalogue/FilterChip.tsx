@@ -1,33 +1,66 @@
 import type {InstitutionFilters} from '@college-advisor/contract/institution-traits';
-import {useState} from 'react';
+import {useState, type ComponentProps} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../../config/theme';
 import {Chip} from '../Chip';
 import {countFilters, InstitutionFilterSheet} from '../InstitutionFilterSheet';
+import {SearchBox} from '../SearchBox';
+
+interface ButtonProps {
+    count: number;
+    /** Leaves out the icon, for a crowded row. */
+    narrow?: boolean;
+    onPress: () => void;
+}
+
+export const FilterButton = ({count, narrow, onPress}: ButtonProps) => (
+    <Chip
+        role="button"
+        surface="page"
+        icon={narrow ? undefined : 'filter'}
+        label={count > 0 ? `筛选 ${count}` : '筛选'}
+        selected={count > 0}
+        onPress={onPress}
+    />
+);
 
 interface Props {
     value: InstitutionFilters;
     onChange: (filters: InstitutionFilters) => void;
+    hide?: ComponentProps<typeof InstitutionFilterSheet>['hide'];
 }
 
 /** Opens the sheet of regions, badges, levels and types. */
-export const FilterChip = ({value, onChange}: Props) => {
+export const FilterChip = ({value, onChange, hide}: Props) => {
     const [open, setOpen] = useState(false);
-    const count = countFilters(value);
     return (
         <>
-            <Chip
-                role="button"
-                surface="page"
-                icon="filter"
-                label={count > 0 ? `筛选 ${count}` : '筛选'}
-                selected={count > 0}
-                onPress={() => setOpen(true)}
-            />
+            <FilterButton count={countFilters(value)} onPress={() => setOpen(true)} />
             <InstitutionFilterSheet
                 visible={open}
                 value={value}
+                hide={hide}
                 onApply={onChange}
                 onClose={() => setOpen(false)}
             />
         </>
     );
 };
+
+/** Narrows a list of institutions by name and by the sheet's filters. */
+export const SearchAndFilter = ({value, onChange, hide}: Props) => (
+    <View style={styles.row}>
+        <SearchBox
+            placeholder="搜索院校"
+            value={value.keyword ?? ''}
+            onChange={keyword => onChange({...value, keyword: keyword || undefined})}
+            style={styles.search}
+        />
+        <FilterChip value={value} onChange={onChange} hide={hide} />
+    </View>
+);
+
+const styles = StyleSheet.create({
+    row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+    search: {flex: 1},
+});

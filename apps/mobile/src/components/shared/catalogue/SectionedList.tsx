@@ -3,6 +3,7 @@ import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../../config/theme';
 import {CardSlice} from '../CardSlice';
+import {Footnote} from '../Footnote';
 import {Text} from '../Text';
 import {usePullToRefresh} from '../use-pull-to-refresh';
 
@@ -38,11 +39,7 @@ const Heading = ({title, note}: Pick<Section<unknown>, 'title' | 'note'>) => (
             <Text role="heading" aria-level={2} bold color="accent">
                 {title}
             </Text>
-            {note ? (
-                <Text variant="caption" color="secondary">
-                    {note}
-                </Text>
-            ) : null}
+            {note ? <Footnote>{note}</Footnote> : null}
         </View>
     </CardSlice>
 );

@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../../app/hooks';
 import {spacing} from '../../../config/theme';
 import {Card} from '../Card';
+import {Footnote} from '../Footnote';
 import {ListRow} from '../ListRow';
-import {Footnote} from './Footnote';
 
 export const FirstClassSection = ({ratings}: {ratings: InstitutionRatings}) => {
     const {firstClassDisciplines: disciplines} = ratings;

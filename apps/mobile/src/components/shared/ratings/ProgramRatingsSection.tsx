@@ -3,10 +3,10 @@ import type {ProgramRatings} from '@college-advisor/contract/ratings';
 import {useAppNavigation} from '../../../app/hooks';
 import {Button} from '../Button';
 import {Card} from '../Card';
+import {Footnote} from '../Footnote';
 import {ListRow} from '../ListRow';
 import {MenuRow} from '../MenuRow';
 import {Text} from '../Text';
-import {Footnote} from './Footnote';
 import {PARTIAL_GRADES} from './grade-text';
 import {GradeGroups} from './GradeGroups';
 

@@ -5,9 +5,9 @@ import {useAppNavigation} from '../../../app/hooks';
 import {colors, radii, spacing} from '../../../config/theme';
 import {Button} from '../Button';
 import {Card} from '../Card';
+import {Footnote} from '../Footnote';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
-import {Footnote} from './Footnote';
 import {latestRankings, PARTIAL_RANKINGS, rankText} from './ranking-text';
 import {RankTrend} from './RankTrend';
 
