@@ -50,7 +50,7 @@ export const ResultFilterSheet = ({stages, ...sheet}: Props) => {
             {...sheet}
             value={request.filters}
             onApply={filters => change({filters})}
-            hide={['levels']}
+            hideLevels
             extra={lineFilters(stages)}
         />
     );

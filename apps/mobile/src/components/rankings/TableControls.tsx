@@ -30,7 +30,7 @@ export const TableControls = ({filters, onChange, reach: {basis, needsScore}}: P
             )}
             <Warnings notices={notices} />
             <Explanations notices={notices} />
-            <SearchAndFilter value={filters} onChange={onChange} hide={['levels']} />
+            <SearchAndFilter value={filters} onChange={onChange} hideLevels />
         </>
     );
 };

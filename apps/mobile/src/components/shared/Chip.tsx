@@ -13,7 +13,6 @@ interface Props extends Action {
     icon?: IconName;
     /** On the grey page or the coral band an idle chip is white. */
     surface?: 'card' | 'page';
-    disabled?: boolean;
     accessibilityLabel?: string;
 }
 
@@ -25,7 +24,6 @@ export const Chip = ({label, onPress, selected, icon, surface = 'card', ...props
             role={role}
             aria-label={props.accessibilityLabel ?? label}
             aria-checked={role === 'button' ? undefined : Boolean(selected)}
-            disabled={props.disabled}
             onPress={() => onPress()}
             style={styles.target}>
             <View style={[styles.chip, styles[surface], selected && styles.selected]}>

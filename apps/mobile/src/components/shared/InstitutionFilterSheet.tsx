@@ -42,8 +42,8 @@ interface Props<Filters> {
     value: Filters;
     onApply: (filters: Filters) => void;
     onClose: () => void;
-    /** Sections that make no sense for this list. */
-    hide?: ('levels' | 'ownerships' | 'types' | 'badges')[];
+    /** For a list whose institutions are all of one level. */
+    hideLevels?: boolean;
     extra?: (draft: Filters, change: (changes: Partial<Filters>) => void) => ReactNode;
 }
 
@@ -54,7 +54,7 @@ const OpenSheet = <Filters extends InstitutionFilters>({
     value,
     onApply,
     onClose,
-    hide = [],
+    hideLevels,
     extra,
 }: Props<Filters>) => {
     const [draft, setDraft] = useState(value);
@@ -94,15 +94,13 @@ const OpenSheet = <Filters extends InstitutionFilters>({
                 value={draft.regions}
                 onChange={regions => change({regions})}
             />
-            {!hide.includes('badges') && (
-                <ChipMultiChoice
-                    label="院校特色（须同时满足）"
-                    options={BADGE_OPTIONS}
-                    value={draft.badges}
-                    onChange={badges => change({badges})}
-                />
-            )}
-            {!hide.includes('levels') && (
+            <ChipMultiChoice
+                label="院校特色（须同时满足）"
+                options={BADGE_OPTIONS}
+                value={draft.badges}
+                onChange={badges => change({badges})}
+            />
+            {!hideLevels && (
                 <ChipMultiChoice
                     label="办学层次"
                     options={optionsOf(LEVEL_NAMES)}
@@ -110,22 +108,18 @@ const OpenSheet = <Filters extends InstitutionFilters>({
                     onChange={levels => change({levels})}
                 />
             )}
-            {!hide.includes('ownerships') && (
-                <ChipMultiChoice
-                    label="办学性质"
-                    options={optionsOf(OWNERSHIP_NAMES)}
-                    value={draft.ownerships}
-                    onChange={ownerships => change({ownerships})}
-                />
-            )}
-            {!hide.includes('types') && (
-                <ChipMultiChoice
-                    label="院校类型"
-                    options={TYPE_OPTIONS}
-                    value={draft.types}
-                    onChange={types => change({types})}
-                />
-            )}
+            <ChipMultiChoice
+                label="办学性质"
+                options={optionsOf(OWNERSHIP_NAMES)}
+                value={draft.ownerships}
+                onChange={ownerships => change({ownerships})}
+            />
+            <ChipMultiChoice
+                label="院校类型"
+                options={TYPE_OPTIONS}
+                value={draft.types}
+                onChange={types => change({types})}
+            />
             <ChipMultiChoice
                 label="所在省份"
                 hint={draft.provinces?.length ? undefined : '选了省份后，还可以选城市'}

@@ -56,21 +56,18 @@ export const Notice = ({message, title, kind = 'info', icon, action, live, style
     );
 };
 
-type Placed = Pick<Props, 'style'>;
-
 /** Goes with every figure that comes from the generated sample. */
-export const SampleNotice = ({sample, style}: Placed & {sample: boolean | undefined}) =>
+export const SampleNotice = ({sample}: {sample: boolean | undefined}) =>
     sample ? (
         <Notice
             kind="warning"
             title="示例数据"
             message="分数线和位次是演示用的，不能作为填报依据。"
-            style={style}
         />
     ) : null;
 
 /** Says how old an answer is, when it is an offline copy. */
-export const OfflineCopyNotice = ({data, style}: Placed & {data: unknown}) => {
+export const OfflineCopyNotice = ({data, style}: Pick<Props, 'style'> & {data: unknown}) => {
     const savedAt = offlineCopyTime(data);
     return savedAt ? (
         <Notice
@@ -82,14 +79,14 @@ export const OfflineCopyNotice = ({data, style}: Placed & {data: unknown}) => {
 };
 
 /** Why an action failed. A 402 has opened the paywall instead, and 需要联网 goes by itself. */
-export const ErrorNotice = ({error, style}: Placed & {error: unknown}) => {
+export const ErrorNotice = ({error}: {error: unknown}) => {
     const online = useIsOnline();
     const failure = error ? toApiError(error) : undefined;
     if (!failure || failure.code === 'vipRequired' || (failure.code === 'offline' && online)) {
         return null;
     }
     const icon = failure.code === 'offline' ? 'offline' : undefined;
-    return <Notice live kind="danger" icon={icon} message={failure.message} style={style} />;
+    return <Notice live kind="danger" icon={icon} message={failure.message} />;
 };
 
 const styles = StyleSheet.create({

@@ -15,7 +15,6 @@ export interface QueryResult<Data> {
 interface Props<Data> {
     query: QueryResult<Data>;
     children: (data: Data) => ReactNode;
-    skeleton?: ReactNode;
     /** Keeps an answer on screen, with a warning, when a refresh cannot get through. */
     keepOnFailure?: boolean;
 }
@@ -24,14 +23,14 @@ interface Props<Data> {
  * Draws a query's answer, or its skeleton, failure or VIP gate. An earlier answer is dropped when
  * a refresh fails, because it may belong to an earlier score.
  */
-export const QueryState = <Data,>({query, children, skeleton, keepOnFailure}: Props<Data>) => {
+export const QueryState = <Data,>({query, children, keepOnFailure}: Props<Data>) => {
     const {currentData: data, error, isFetching, refetch} = query;
     const kept = keepOnFailure && data !== undefined && isTransient(toApiError(error));
     if (error && !kept && !isFetching) {
         return <ErrorState error={error} onRetry={refetch} />;
     }
     if (data === undefined || (error && !kept)) {
-        return skeleton ?? <Skeleton />;
+        return <Skeleton />;
     }
     return (
         <>

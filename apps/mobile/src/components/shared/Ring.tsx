@@ -11,6 +11,8 @@ const CIRCLE = {cx: 50, cy: 50, r: RADIUS, strokeWidth: 8, fill: 'none'};
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
+const SIZE = 84;
+
 interface Props {
     /** From 0 to 1. */
     value: number;
@@ -18,12 +20,11 @@ interface Props {
     text: string;
     /** What the figure is, for screen readers. */
     label: string;
-    size?: number;
     color?: string;
 }
 
-export const Ring = ({value, text, label, size = 84, color = colors.accent}: Props) => {
-    const side = size * Math.max(1, useWindowDimensions().fontScale);
+export const Ring = ({value, text, label, color = colors.accent}: Props) => {
+    const side = SIZE * Math.max(1, useWindowDimensions().fontScale);
     const filled = useEased(value, motion.ring, 0);
     const arc = useAnimatedProps(() => ({strokeDashoffset: LENGTH * (1 - filled.value)}));
     return (

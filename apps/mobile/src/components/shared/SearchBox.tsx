@@ -14,18 +14,10 @@ interface Props {
     onChange: (keyword: string) => void;
     /** On a white card or sheet the box is grey. */
     surface?: 'card' | 'page';
-    autoFocus?: boolean;
     style?: StyleProp<ViewStyle>;
 }
 
-export const SearchBox = ({
-    placeholder,
-    value,
-    onChange,
-    surface = 'page',
-    autoFocus,
-    style,
-}: Props) => {
+export const SearchBox = ({placeholder, value, onChange, surface = 'page', style}: Props) => {
     const [text, setText] = useState(value);
     const [lastValue, setLastValue] = useState(value);
     if (value !== lastValue) {
@@ -58,7 +50,6 @@ export const SearchBox = ({
                 onSubmitEditing={() => report(text)}
                 enterKeyHint="search"
                 autoCorrect={false}
-                autoFocus={autoFocus}
                 maxLength={50}
                 style={styles.input}
             />

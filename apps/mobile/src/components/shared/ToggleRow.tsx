@@ -13,21 +13,18 @@ interface Props {
     hint?: string;
     value: boolean;
     onChange: (value: boolean) => void;
-    disabled?: boolean;
-    accessibilityLabel?: string;
 }
 
 /** An on-off switch whose whole row can be pressed. */
-export const ToggleRow = ({label, hint, value, onChange, disabled, accessibilityLabel}: Props) => {
+export const ToggleRow = ({label, hint, value, onChange}: Props) => {
     const offset = useEased(value ? TRAVEL : 0, motion.underline);
     const slide = useAnimatedStyle(() => ({transform: [{translateX: offset.value}]}));
     return (
         <Touchable
             role="switch"
-            aria-label={accessibilityLabel ?? label}
+            aria-label={label}
             accessibilityHint={hint}
             aria-checked={value}
-            disabled={disabled}
             onPress={() => onChange(!value)}
             style={styles.row}>
             <View style={styles.words}>

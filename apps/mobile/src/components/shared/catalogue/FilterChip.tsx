@@ -1,5 +1,5 @@
 import type {InstitutionFilters} from '@college-advisor/contract/institution-traits';
-import {useState, type ComponentProps} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../../config/theme';
 import {Chip} from '../Chip';
@@ -27,11 +27,11 @@ export const FilterButton = ({count, narrow, onPress}: ButtonProps) => (
 interface Props {
     value: InstitutionFilters;
     onChange: (filters: InstitutionFilters) => void;
-    hide?: ComponentProps<typeof InstitutionFilterSheet>['hide'];
+    hideLevels?: boolean;
 }
 
 /** Opens the sheet of regions, badges, levels and types. */
-export const FilterChip = ({value, onChange, hide}: Props) => {
+export const FilterChip = ({value, onChange, hideLevels}: Props) => {
     const [open, setOpen] = useState(false);
     return (
         <>
@@ -39,7 +39,7 @@ export const FilterChip = ({value, onChange, hide}: Props) => {
             <InstitutionFilterSheet
                 visible={open}
                 value={value}
-                hide={hide}
+                hideLevels={hideLevels}
                 onApply={onChange}
                 onClose={() => setOpen(false)}
             />
@@ -48,7 +48,7 @@ export const FilterChip = ({value, onChange, hide}: Props) => {
 };
 
 /** Narrows a list of institutions by name and by the sheet's filters. */
-export const SearchAndFilter = ({value, onChange, hide}: Props) => (
+export const SearchAndFilter = ({value, onChange, hideLevels}: Props) => (
     <View style={styles.row}>
         <SearchBox
             placeholder="搜索院校"
@@ -56,7 +56,7 @@ export const SearchAndFilter = ({value, onChange, hide}: Props) => (
             onChange={keyword => onChange({...value, keyword: keyword || undefined})}
             style={styles.search}
         />
-        <FilterChip value={value} onChange={onChange} hide={hide} />
+        <FilterChip value={value} onChange={onChange} hideLevels={hideLevels} />
     </View>
 );
 
