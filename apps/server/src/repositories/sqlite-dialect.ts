@@ -7,14 +7,33 @@ import {
     SqliteDriver,
     type DatabaseConnection,
     type TransactionSettings,
+    type SqliteDatabase,
 } from 'kysely';
+import {LRUCache} from 'lru-cache';
 
 /** Under the app's 15 s timeout, so that the user hears the refusal. */
 const LOCK_WAIT_MS = 12_000;
 const RETRY_MS = 20;
+const PREPARED_SQL_CHARACTERS = 500_000;
 
 export const isSqliteBusy = (error: unknown): boolean =>
     error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+
+/** Kysely prepares every statement afresh, which can cost more than running it. */
+const withPreparedStatements = (database: Sqlite.Database): SqliteDatabase => {
+    const statements = new LRUCache<string, Sqlite.Statement<unknown[]>>({
+        maxSize: PREPARED_SQL_CHARACTERS,
+        sizeCalculation: (_statement, text) => text.length,
+        memoMethod: text => database.prepare(text),
+    });
+    return {
+        prepare: text => {
+            const statement = statements.memo(text);
+            return statement.busy ? database.prepare(text) : statement;
+        },
+        close: () => database.close(),
+    };
+};
 
 /**
  * SQLite's own busy timeout sleeps on the event loop, so one sign-in during an import would stall
@@ -22,7 +41,7 @@ export const isSqliteBusy = (error: unknown): boolean =>
  */
 class PatientDriver extends SqliteDriver {
     constructor(private readonly database: Sqlite.Database) {
-        super({database});
+        super({database: withPreparedStatements(database)});
     }
 
     override async acquireConnection(): Promise<DatabaseConnection> {
