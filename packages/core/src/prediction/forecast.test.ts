@@ -44,6 +44,13 @@ describe('equivalent ranks', () => {
         expect(equivalents({lines}, '专业4').every(within(0.01, 30_400))).toBe(true);
     });
 
+    it('never explain away a year that cut far higher than usual', () => {
+        const odd = line =>
+            line.institutionId === 'I10' && line.programName === '专业5' && line.year === 2025;
+        const lines = crowdedLines().map(line => (odd(line) ? {...line, minRank: 7_000} : line));
+        expect(equivalents({lines})[0]).toBeLessThan(7_000 * 1.2);
+    });
+
     it('pull back a single odd year', () => {
         const odd = line =>
             line.institutionId === 'I10' && line.programName === '专业5' && line.year === 2025;
@@ -70,22 +77,6 @@ describe('a program with a single year', () => {
 describe("an institution's line", () => {
     const institution = (lines, id) =>
         historiesOf(marketOf({lines}), 'institutions').find(one => one.institutionId === id);
-    // Two of the five programs lie far beyond the reach of the derived line, which is 30,000.
-    const spread = [28_000, 29_000, 30_000, 90_000, 95_000].flatMap((minRank, at) =>
-        linesOf({programName: `方向${at}`, minRank}),
-    );
-
-    it('eases by at most a tenth toward programs that its derivation set aside', () => {
-        const {years, averageRank} = institution([...crowdedLines(), ...spread], 'A');
-        expect(years[0]).toMatchObject({rank: 30_000, equivalentRank: 32_825, derived: true});
-        expect(averageRank).toBe(54_400);
-    });
-
-    it('is not eased where it was published, or where too few lines match', () => {
-        const published = [...crowdedLines(), ...spread, ...linesOf({minRank: 30_000})];
-        expect(institution(published, 'A').years[0].equivalentRank).toBe(30_000);
-        expect(institution(spread, 'A').years[0].equivalentRank).toBe(30_000);
-    });
 
     it('follows the subjects that it teaches', () => {
         const years = [2025, 2024];

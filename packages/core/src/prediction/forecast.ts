@@ -1,6 +1,5 @@
-import type {Archive, YearCuts} from './archive';
+import type {Archive} from './archive';
 import type {Cut, Kind} from './cut';
-import {derivedEasing} from './derived-easing';
 import {YEAR_WEIGHTS} from './formula';
 import {joinYears, type Series} from './join-years';
 import {carryForward, measureSteps, type Joined} from './market-drift';
@@ -12,8 +11,6 @@ import {latestTableYear} from './seasons';
 export interface RestatedSeries extends Series {
     /** The equivalent rank for each of `cuts`, or 0 where that year has no rank. */
     equivalents: number[];
-    /** The latest ranked year's average admitted rank, restated likewise, or 0. */
-    averageRank: number;
 }
 
 export interface Restated extends Joined {
@@ -26,7 +23,6 @@ export interface Forecast extends Record<Kind, Restated> {
 }
 
 type Restate = (head: Cut, year: number, age: number, rank: number) => number;
-type Easing = (cut: Cut, year: number) => number;
 
 /** Market drift as measured, then the line's own drift and odd years, then the outlook for the table's year. */
 const restater = (archive: Archive, programs: Joined, institutions: Joined, examYear: number) => {
@@ -50,26 +46,6 @@ const restater = (archive: Archive, programs: Joined, institutions: Joined, exam
     return {restate, toYear};
 };
 
-/** Without `restate` the ranks stay as published. Easing moves a cut-off, never an average. */
-const restateSeries = (
-    {head, cuts}: Series,
-    years: readonly YearCuts[],
-    restate: Restate | undefined,
-    easing: Easing,
-): RestatedSeries => {
-    let averageRank = 0;
-    const equivalents = cuts.map((cut, age) => {
-        if (!cut?.rank) {
-            return 0;
-        }
-        const {year} = years[age]!;
-        const rank = restate?.(head, year, age, cut.rank) ?? cut.rank;
-        averageRank ||= Math.ceil(((cut.averageRank ?? cut.rank) * rank) / cut.rank);
-        return restate ? Math.round(rank * Math.exp(easing(cut, year))) : rank;
-    });
-    return {head, cuts, equivalents, averageRank};
-};
-
 /** What is known of each line before an exam year's admissions: the only way to a probability. */
 export const forecast = (archive: Archive, examYear: number): Forecast => {
     const join = (kind: Kind): Joined => {
@@ -80,16 +56,19 @@ export const forecast = (archive: Archive, examYear: number): Forecast => {
     const programs = join('programs');
     const institutions = join('institutions');
     const model = restater(archive, programs, institutions, examYear);
-    const restated = ({years, series}: Joined, easing: Easing = () => 0): Restated => ({
+    const restated = ({years, series}: Joined): Restated => ({
         years,
-        series: series.map(line => restateSeries(line, years, model?.restate, easing)),
+        series: series.map(({head, cuts}) => ({
+            head,
+            cuts,
+            equivalents: cuts.map((cut, age) =>
+                cut?.rank ? (model?.restate(head, years[age]!.year, age, cut.rank) ?? cut.rank) : 0,
+            ),
+        })),
     });
-    const programsIn = new Map(archive.programs.map(cuts => [cuts.year, cuts]));
     return {
         programs: restated(programs),
-        institutions: restated(institutions, (cut, year) =>
-            derivedEasing(cut, programsIn.get(year)),
-        ),
+        institutions: restated(institutions),
         groups: restated(join('groups')),
         restatedTo: model?.toYear ?? null,
     };

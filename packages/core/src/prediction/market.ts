@@ -46,7 +46,7 @@ export interface Histories {
     text: Record<TextField, Uint32Array>;
     planCount: Uint32Array;
     tuition: Uint32Array;
-    /** The latest year's average admitted rank, restated to the table's year. */
+    /** The latest year's average admitted rank, restated as its cut-off is. */
     averageRank: Uint32Array;
 
     /** Four entries for each row, one for each of `years`. */

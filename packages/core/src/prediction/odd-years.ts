@@ -5,6 +5,8 @@ import {MIN_MATCHED_LINES, type Joined} from './market-drift';
 
 /** How much of an odd year's distance is taken back. Chosen on the back-test of 2024. */
 const PULL = 0.4;
+/** A strict year really happened. Eased by more than this, safeties held under 95% in 2024. */
+const MAX_EASING = 0.15;
 const SUBJECT_DOUBT = 5;
 
 /** How far each ordinary program cut from where its institution and subject would put it. */
@@ -38,6 +40,6 @@ export const measureOddYears = (programs: Joined) => {
         }
         const known = positions.flatMap(ofYear => ofYear.get(head) ?? []);
         // Zero breaks a tie between two years, and lets a lone year be only half believed.
-        return PULL * (median([0, ...known]) - position);
+        return Math.min(MAX_EASING, PULL * (median([0, ...known]) - position));
     };
 };

@@ -55,15 +55,13 @@ const packYears = (histories: Histories, row: number, {cuts, equivalents}: Resta
         }
     });
 
-const packRanks = (
-    histories: Histories,
-    row: number,
-    {averageRank, equivalents}: RestatedSeries,
-) => {
-    if (!equivalents.some(rank => rank > 0)) {
+const packRanks = (histories: Histories, row: number, {cuts, equivalents}: RestatedSeries) => {
+    const age = equivalents.findIndex(rank => rank > 0);
+    if (age < 0) {
         return;
     }
-    histories.averageRank[row] = averageRank;
+    const {rank, averageRank} = cuts[age]!;
+    histories.averageRank[row] = Math.ceil(((averageRank ?? rank!) * equivalents[age]!) / rank!);
     for (const mode of SCORE_MODES) {
         const boundaries = tierBoundaries(equivalents, mode);
         histories.boundaries[mode].set(boundaries, row * BOUNDED_TIERS.length);
