@@ -72,5 +72,3 @@ export const installation = (
 
     return {start, run, vouchers, serve};
 };
-export type Installation = ReturnType<typeof installation>;
-export type RunningServer = Awaited<ReturnType<Installation['serve']>>;

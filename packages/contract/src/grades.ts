@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 /** From the best grade down. Institutions below the top 70% are not published at all. */
-export const GRADES = ['A+', 'A', 'A-', 'B+', 'B', 'B-', 'C+', 'C', 'C-'] as const;
+const GRADES = ['A+', 'A', 'A-', 'B+', 'B', 'B-', 'C+', 'C', 'C-'] as const;
 
 /** Where a grade sorts; one that the scale lacks goes last. */
 export const gradeOrder = (grade: string): number => {

@@ -12,7 +12,7 @@ import {admissionTypeSchema, stageSchema} from './line-traits';
 /** How many rows of each tier a free user sees. */
 export const FREE_ROWS_PER_TIER = 3;
 
-export const VIEWS = ['institutions', 'programs'] as const;
+const VIEWS = ['institutions', 'programs'] as const;
 export const viewSchema = z.enum(VIEWS);
 export type ResultView = z.infer<typeof viewSchema>;
 

@@ -5,7 +5,7 @@ import {lineOfText} from './inputs';
 import {PROVINCES, provinceSchema, tracksFor} from './provinces';
 
 /** Above the largest cohort that any province has had. */
-export const MAX_RANK = 2_000_000;
+const MAX_RANK = 2_000_000;
 export const FREE_ESTIMATE_EDITS = 1;
 export const ELECTIVE_COUNT = 3;
 export const JUNIOR_SCALE_FULL_MARK = 450;

@@ -36,11 +36,9 @@ export const referrerVoucherSchema = z.object({
     createdAt: z.iso.datetime(),
     redeemedAt: z.iso.datetime().nullable(),
 });
-export type ReferrerVoucher = z.infer<typeof referrerVoucherSchema>;
 
 export const shareRecordSchema = z.object({code: z.string(), sharedAt: z.iso.datetime()});
 export type ShareRecord = z.infer<typeof shareRecordSchema>;
 
 /** A use of a voucher, or of the discount (`code` is null). It never says who used it. */
 export const usageRecordSchema = z.object({code: z.string().nullable(), usedAt: z.iso.datetime()});
-export type UsageRecord = z.infer<typeof usageRecordSchema>;

@@ -1,6 +1,6 @@
 import type {Product} from '@college-advisor/contract/vip';
 
-export const CODES_PER_BATCH = 10;
+const CODES_PER_BATCH = 10;
 
 interface Plan {
     days: number;

@@ -10,7 +10,12 @@ export const parseJsonBodies = (app: FastifyInstance): void => {
     app.addContentTypeParser<string>(
         '*',
         {parseAs: 'string', bodyLimit: BODY_LIMIT_KB * 1024},
-        (request, body, done) =>
-            body === '' ? done(null, undefined) : void parse(request, body, done),
+        (request, body, done) => {
+            if (body === '') {
+                done(null, undefined);
+            } else {
+                void parse(request, body, done);
+            }
+        },
     );
 };
