@@ -79,3 +79,22 @@ test('a row opens its analysis, and goes on the list from there', async ({app, p
     await page.getByRole('button', {name: '返回'}).click();
     await expect(page.getByRole('button', {name: '志愿表 1'})).toBeVisible();
 });
+
+test('a slow prediction does not leave the earlier score on screen', async ({app, page}) => {
+    await app.open(RANKED_VIP);
+    await expect(app.text('南京大学')).toBeVisible();
+    await page.route('**/predict', () => {});
+    await page.getByRole('button', {name: '修改成绩'}).click();
+    await page.getByRole('textbox', {name: '全省位次'}).fill('30000');
+    await page.getByRole('button', {name: '开始预测'}).click();
+    await expect(app.text('30,000', {exact: true})).toBeVisible();
+    await expect(app.text('南京大学')).toHaveCount(0);
+});
+
+test("the batch lines lead to a year's score table", async ({app, page}) => {
+    await app.open({screen: 'BatchLines'});
+    await page.getByRole('button', {name: '2026 年一分一段表'}).click();
+    await page.getByRole('searchbox', {name: '输入分数，查位次'}).fill('580');
+    await expect(app.text('14,000', {exact: true})).toBeVisible();
+    await app.expectAccessible();
+});
