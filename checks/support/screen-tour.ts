@@ -1,3 +1,4 @@
+import type {Account} from '@college-advisor/contract/account';
 import type {List} from '@college-advisor/contract/inputs';
 import type {Student} from '../../apps/server/src/testing/route-examples/example';
 import {finishedTest} from '../../apps/server/src/testing/route-examples/assessments';
@@ -23,11 +24,13 @@ export const everyScreen = async (student: Student, batch = 'bachelor'): Promise
     }
     const slots = ids.map(institutionId => ({institutionId, programCodes: []}));
     const evaluation = await call<{id?: string}>('POST', '/evaluations', {batch, slots});
+    const {examYear, profile} = (await call<Account>('GET', '/account')).body;
     const [article] = (await call<Ids>('GET', '/articles')).body.items;
 
     const plain = (names: string) => names.split(' ').map((name): Stop => [name]);
     return [
         ...plain('Home ProfileEdit Planner BatchLines'),
+        ['ScoreRanks', {year: examYear - 1, track: profile?.track}],
         ['Tier', {group: 'safety'}],
         ['Analysis', {institutionId: id, batch}],
         ['EvaluationEditor', {batch}],
