@@ -10,7 +10,8 @@ const npm = (cwd, ...args) =>
     execFileSync('npm', [...args, '--loglevel=error'], {
         cwd,
         encoding: 'utf8',
-        env: {...process.env, JOBS: 'max'},
+        // Vitest's NODE_ENV would make a development build of the app.
+        env: {...process.env, NODE_ENV: undefined, JOBS: 'max'},
     });
 
 const SOURCES = {
