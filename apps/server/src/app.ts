@@ -32,6 +32,8 @@ export const buildApp = async (context: Context, webRoot?: string): Promise<Fast
     await app.register(fastifyCompress, {
         encodings: ['gzip'],
         zlibOptions: {level: 1},
+        // Up to this size, one call costs less than setting up a stream.
+        syncThreshold: 64 * 1024,
         globalDecompression: false,
     });
     await serveApiReference(app);

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 export const MAX_PAGE_SIZE = 200;
-export const DEFAULT_PAGE_SIZE = 20;
+const DEFAULT_PAGE_SIZE = 20;
 
 /** One line of typed text. Control characters are refused: PostgreSQL cannot store a NUL. */
 export const lineOfText = (maxLength: number) =>

@@ -9,6 +9,9 @@ import {
 } from './institution-traits';
 import {admissionTypeSchema, stageSchema} from './line-traits';
 
+/** Half the usual page, because a reply holds a page of every tier. */
+export const ROWS_PER_TIER = 10;
+
 /** How many rows of each tier a free user sees. */
 export const FREE_ROWS_PER_TIER = 3;
 
@@ -26,6 +29,7 @@ export const resultFiltersSchema = institutionFiltersSchema.extend({
 export type ResultFilters = z.infer<typeof resultFiltersSchema>;
 
 export const predictRequestSchema = pagingSchema.extend({
+    pageSize: pagingSchema.shape.pageSize.unwrap().default(ROWS_PER_TIER),
     batch: batchSchema,
     strategy: strategySchema,
     view: viewSchema.default('institutions'),
