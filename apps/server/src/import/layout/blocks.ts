@@ -1,5 +1,4 @@
 import {groupBy} from '@college-advisor/core/collections';
-import type {TableKind} from '../kinds/table-kind';
 import type {Facts} from '../options';
 import {columnLetter, Problem} from '../problem';
 import type {Column, Header} from './headers';
@@ -41,12 +40,12 @@ const wholeCohort = (columns: Column[]): Column[] => {
 const factsKey = ({facts}: Column): string => `${facts.year ?? ''}${facts.track ?? ''}`;
 
 /** The nth columns of each repeated field, where the whole run of headings simply repeats. */
-const inTurn = (repeated: Column[][], {repeatsWith}: TableKind): Column[][] | null => {
+const inTurn = (repeated: Column[][], repeatsWith: readonly Field[]): Column[][] | null => {
     const [first = []] = repeated;
     const runs = first.map((_, turn) => repeated.flatMap(columns => columns[turn] ?? []));
     const regular =
         repeated.every(columns => columns.length === first.length) &&
-        repeated.some(([column]) => repeatsWith?.includes(column!.field));
+        repeated.some(([column]) => repeatsWith.includes(column!.field));
     return regular ? runs : null;
 };
 
@@ -81,7 +80,10 @@ const blockOf = (shared: Column[], own: Column[]): Block => {
     };
 };
 
-export const splitIntoBlocks = (columns: readonly Column[], kind: TableKind): Block[] => {
+export const splitIntoBlocks = (
+    columns: readonly Column[],
+    repeatsWith: readonly Field[] = [],
+): Block[] => {
     const fields = sameField(columns).map(wholeCohort);
     const repeated = fields.filter(same => same.length > 1);
     const single = fields.filter(same => same.length === 1).flat();
@@ -93,7 +95,7 @@ export const splitIntoBlocks = (columns: readonly Column[], kind: TableKind): Bl
         repeated.flat().some(c => factsKey(c) && factsKey(c) === factsKey(column)),
     );
     const headed = byHeading([...repeated, dated]);
-    const runs = headed ?? inTurn(repeated, kind);
+    const runs = headed ?? inTurn(repeated, repeatsWith);
     if (!runs) {
         throw ambiguity(repeated);
     }

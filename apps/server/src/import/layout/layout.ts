@@ -71,7 +71,7 @@ export const layOut = (found: FoundHeader, options: ImportOptions): Layout => {
         .map(cells => cells.filter(cell => !isRemark(cell) && cell.length < 100).join(' '));
     const titles = [...above, sheet.name ?? ''].filter(Boolean);
     try {
-        const blocks = chosenBlocks(splitIntoBlocks(columns, kind), options);
+        const blocks = chosenBlocks(splitIntoBlocks(columns, kind.repeatsWith), options);
         const all = options.ignoreTitles ? {} : factsIn(titles.join('；'));
         const stated = Object.entries(all).filter(([name]) => {
             const [{columns: named}] = blocks as [Block];
