@@ -3,29 +3,24 @@ import type {ProvinceCode} from '@college-advisor/contract/provinces';
 
 import type {Database} from './database';
 import {inCohorts, LINE_COLUMNS, type Cohorts} from './figures';
+import {selectPage} from './paging';
 
 export interface RecordSelection extends Cohorts {
     institutionId?: string;
     withPrograms: boolean;
 }
 
-const selected = (db: Database, {institutionId, withPrograms, ...cohorts}: RecordSelection) =>
-    db
+/** Newest first; then by institution, with its own lines before its programs', hardest first. */
+export const listRecords = (
+    db: Database,
+    {institutionId, withPrograms, ...cohorts}: RecordSelection,
+    paging: Paging,
+) => {
+    const records = db
         .selectFrom('admissionLines')
         .where(inCohorts(cohorts))
         .where(eb => eb.and({institutionId}))
-        .$if(!withPrograms, query => query.where('programName', 'is', null));
-
-export const countRecords = async (db: Database, selection: RecordSelection): Promise<number> => {
-    const {total} = await selected(db, selection)
-        .select(eb => eb.fn.countAll<number>().as('total'))
-        .executeTakeFirstOrThrow();
-    return total;
-};
-
-/** Newest first; then by institution, with its own lines before its programs', hardest first. */
-export const listRecords = (db: Database, selection: RecordSelection, {page, pageSize}: Paging) =>
-    selected(db, selection)
+        .$if(!withPrograms, query => query.where('programName', 'is', null))
         .select(LINE_COLUMNS)
         .orderBy('year', 'desc')
         .orderBy('institutionId')
@@ -33,10 +28,9 @@ export const listRecords = (db: Database, selection: RecordSelection, {page, pag
         .orderBy('minScore', order => order.desc().nullsLast())
         .orderBy('minRank', order => order.asc().nullsLast())
         // Lines have no key, so the other columns keep pages from overlapping.
-        .$call(query => LINE_COLUMNS.reduce((sorted, column) => sorted.orderBy(column), query))
-        .limit(pageSize)
-        .offset((page - 1) * pageSize)
-        .execute();
+        .$call(query => LINE_COLUMNS.reduce((sorted, column) => sorted.orderBy(column), query));
+    return selectPage(db, records, paging);
+};
 
 export const hasMoreLinesThan = async (db: Database, province: ProvinceCode, count: number) => {
     const next = await db

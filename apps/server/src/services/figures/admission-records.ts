@@ -3,7 +3,7 @@ import type {
     AdmissionRecords,
     AdmissionRecordsQuery,
 } from '@college-advisor/contract/figures';
-import {countRecords, listRecords} from '../../repositories/admission-records';
+import {listRecords} from '../../repositories/admission-records';
 import type {Caller} from '../accounts/caller';
 import {loadCatalogue, requireInstitution} from '../catalogue';
 import type {Context} from '../context';
@@ -25,9 +25,10 @@ export const showAdmissionRecords = async (
     }
     const {db, sample} = await figureSource(context, query.province);
     const selection = {...cohortsFor(query), institutionId, withPrograms: caller.vip};
-    const items = (await listRecords(db, selection, query)).map(row => ({
+    const page = await listRecords(db, selection, query);
+    const items = page.items.map(row => ({
         ...withoutNulls(row),
         institutionName: requireInstitution(catalogue, row.institutionId).summary.name,
     })) as AdmissionRecord[];
-    return {items, total: await countRecords(db, selection), sample, programsNeedVip: !caller.vip};
+    return {items, total: page.total, sample, programsNeedVip: !caller.vip};
 };
