@@ -11,10 +11,12 @@ export interface PublishedLine extends Dated {
     batchName: string;
     institutionId: string;
     groupCode: string | null;
+    /** Null on an institution's or a group's line. */
     programName: string | null;
     admissionType: string | null;
     electives: string | null;
     planCount: number | null;
+    /** Yuan a year. */
     tuition: number | null;
     notes: string | null;
     minScore: number | null;

@@ -1,5 +1,6 @@
 import type {Batch, Track} from '@college-advisor/contract/enums';
 import type {ProvinceCode} from '@college-advisor/contract/provinces';
+import type {PublishedLine} from '@college-advisor/core/prediction/figures';
 import type {Imported} from './imports';
 
 interface ProvincialRow extends Imported {
@@ -9,21 +10,7 @@ interface ProvincialRow extends Imported {
 }
 
 /** A line as published. What its batch, type and program name mean is decided when predicting. */
-export interface AdmissionLineTable extends ProvincialRow {
-    batchName: string;
-    institutionId: string;
-    groupCode: string | null;
-    /** Null on an institution's or a group's line. */
-    programName: string | null;
-    admissionType: string | null;
-    electives: string | null;
-    planCount: number | null;
-    /** Yuan a year. */
-    tuition: number | null;
-    notes: string | null;
-    minScore: number | null;
-    avgScore: number | null;
-    minRank: number | null;
+export interface AdmissionLineTable extends ProvincialRow, PublishedLine {
     /** The importer's own: equal where two sources give one line. */
     lineKey?: string | null;
     batchPart?: string | null;
