@@ -16,14 +16,15 @@ const {browser, openPage} = await launchPhone(student.token, {deviceScaleFactor:
 try {
     const batch = 'bachelor';
     const proposal = await student.call('POST', '/evaluations/proposal', {batch, count: 9});
-    const [first, ...rest] = proposal.body.slots.map(
-        ({institutionId}: {institutionId: string}) => ({institutionId, programCodes: []}),
-    );
-    const evaluation = await student.call('POST', '/evaluations', {batch, slots: [first, ...rest]});
+    const slots = proposal.body.slots.map(({institutionId}: {institutionId: string}) => ({
+        institutionId,
+        programCodes: [],
+    }));
+    const evaluation = await student.call('POST', '/evaluations', {batch, slots});
     const pictures: Record<string, Stop> = {
         home: ['Home'],
         prediction: ['Planner'],
-        analysis: ['Analysis', {institutionId: rest[1].institutionId, batch}],
+        analysis: ['Analysis', {institutionId: slots[2].institutionId, batch}],
         evaluation: ['EvaluationReport', {id: evaluation.body.id}],
         discipline: ['Discipline', {code: '0812'}],
         rankings: ['Rankings'],

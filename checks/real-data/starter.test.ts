@@ -8,7 +8,7 @@ import {describe, expect, it} from 'vitest';
 import {asCity} from '../../apps/server/src/import/cells/terms';
 import {institutionIdFor} from '../../apps/server/src/services/institution-id';
 import * as starter from '../../apps/server/src/services/starter/starter-rows';
-import {SHARED_DIR} from './real-server';
+import {SHARED_DIR} from '../support/shared-dir';
 
 const readTable = (file: string): Record<string, string>[] => {
     const bytes = readFileSync(join(SHARED_DIR, 'data', file));
