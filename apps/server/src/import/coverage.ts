@@ -5,7 +5,7 @@ import {
     tracksFor,
     type ProvinceCode,
 } from '@college-advisor/contract/provinces';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {YEAR_WEIGHTS} from '@college-advisor/core/prediction/formula';
 import {
     countBatchLinesBySlice,

@@ -1,5 +1,5 @@
 import {BADGES, type InstitutionSummary} from '@college-advisor/contract/institution-traits';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {foldForSearch, regionsOf, type Searchable} from '@college-advisor/core/institution-filter';
 import {listInstitutionNames, listInstitutions, listPrograms} from '../repositories/catalogue';
 import type {InstitutionTable, ProgramTable} from '../repositories/tables/catalogue';

@@ -1,6 +1,6 @@
 import type {TestKind} from '@college-advisor/contract/assessment';
 import {sum} from 'simple-statistics';
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import type {KeyedItem} from './forms';
 
 interface Questionnaire {

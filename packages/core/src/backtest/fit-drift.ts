@@ -1,5 +1,5 @@
 import {mean, sum} from 'simple-statistics';
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {lastPassing} from '../prediction/search';
 import {listChances, type SharedDrift} from '../prediction/shared-drift';
 import type {DrawnList} from './lists';

@@ -1,5 +1,5 @@
 import {errorFunction, mean, standardDeviation, sum} from 'simple-statistics';
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {clamp} from '../prediction/clamp';
 import {valueAt} from '../prediction/drift-curve';
 import {probability} from '../prediction/formula';

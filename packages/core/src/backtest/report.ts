@@ -1,7 +1,7 @@
 import {BATCHES, type Batch, type Track} from '@college-advisor/contract/enums';
 import {PROVINCES, type ProvinceCode} from '@college-advisor/contract/provinces';
 import {sum} from 'simple-statistics';
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {LIST_TIERS} from './lists';
 import {METHODS, PEERS} from './methods';
 import {recordOf} from './record-of';

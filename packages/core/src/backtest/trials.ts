@@ -1,4 +1,4 @@
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import type {Archive} from '../prediction/archive';
 import {compareText} from '../prediction/cut';
 import type {Forecast, RestatedSeries} from '../prediction/forecast';

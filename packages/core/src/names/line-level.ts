@@ -1,5 +1,5 @@
 import type {Batch} from '@college-advisor/contract/enums';
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {readProgramName} from './program';
 
 /** The catalogue's levels, which sort out batches that mix bachelor and junior places. */

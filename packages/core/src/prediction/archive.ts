@@ -1,6 +1,6 @@
 import {BATCHES, type Batch, type Track} from '@college-advisor/contract/enums';
 import {PROVINCES} from '@college-advisor/contract/provinces';
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {batchOf, readBatch} from '../names/batch';
 import {levelReader} from '../names/line-level';
 import {KINDS, type Cut, type Kind} from './cut';

@@ -1,5 +1,5 @@
 import {mean} from 'simple-statistics';
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {parseElectives} from '../names/electives';
 import {byStrictness, labelled, strictest, type Cut, type Kind} from './cut';
 

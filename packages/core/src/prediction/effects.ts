@@ -1,5 +1,5 @@
 import {median} from 'simple-statistics';
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import type {Cut} from './cut';
 
 /** Something measured on one line. */

@@ -1,4 +1,4 @@
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import type {YearCuts} from './archive';
 import {compareText, type Cut, type Kind} from './cut';
 

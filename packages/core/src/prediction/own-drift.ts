@@ -1,5 +1,5 @@
 import {mean} from 'simple-statistics';
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {clamp} from './clamp';
 import type {Cut} from './cut';
 import {valueAt} from './drift-curve';

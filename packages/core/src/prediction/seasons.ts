@@ -1,6 +1,6 @@
 import {TRACKS, type Batch, type Track} from '@college-advisor/contract/enums';
 import type {Stage} from '@college-advisor/contract/line-traits';
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {readBatchLine, type BatchLineReading} from '../names/batch';
 import type {Figures} from './figures';
 import {rankAt, scoreTable, type ScoreTable} from './score-table';

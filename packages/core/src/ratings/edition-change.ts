@@ -1,4 +1,4 @@
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {parseRank, placesGained} from './published-rank';
 
 interface Entry {

@@ -1,5 +1,5 @@
 import type {InstitutionRanking} from '@college-advisor/contract/ratings';
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {isOnNationalScale} from './prestige';
 import {parseRank, sortByRank, type Ranked} from './published-rank';
 import {compareRankings, compareScopes, publisherProfile} from './publishers';

@@ -1,4 +1,4 @@
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {parseRank, type Ranked} from './published-rank';
 
 interface ListedRank extends Ranked {

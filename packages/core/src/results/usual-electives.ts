@@ -1,4 +1,4 @@
-import {groupBy} from '../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {readProgramName} from '../names/program';
 
 interface CatalogueProgram {

@@ -4,7 +4,7 @@ import {PROVINCES} from '@college-advisor/contract/provinces';
 import {useBatchLinesQuery} from '../../api/figures';
 import {useAppNavigation, useProfile} from '../../app/hooks';
 import {formatNumber} from '../../utils/format';
-import {groupBy} from '../../utils/group-by';
+import {groupBy} from '@college-advisor/contract/collections';
 import {Button} from '../shared/Button';
 import {Card} from '../shared/Card';
 import {EmptyState} from '../shared/EmptyState';

@@ -1,7 +1,7 @@
 import type {GraduateDiscipline} from '@college-advisor/contract/programs';
 import {useGraduateDisciplinesQuery} from '../../api/programs';
 import {useAppNavigation} from '../../app/hooks';
-import {groupBy} from '../../utils/group-by';
+import {groupBy} from '@college-advisor/contract/collections';
 import {Button} from '../shared/Button';
 import {SectionedList} from '../shared/catalogue/SectionedList';
 import {EmptyState} from '../shared/EmptyState';

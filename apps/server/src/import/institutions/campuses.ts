@@ -1,5 +1,5 @@
 import type {ProvinceCode} from '@college-advisor/contract/provinces';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {campusPlaceIn, isAddress} from '@college-advisor/core/names/institution-label';
 import {asCity} from '../cells/terms';
 import {textList} from '../../services/catalogue';

@@ -1,4 +1,4 @@
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import type {Facts} from '../options';
 import {columnLetter, Problem} from '../problem';
 import type {Column, Header} from './headers';

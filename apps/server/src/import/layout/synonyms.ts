@@ -1,4 +1,4 @@
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 
 /**
  * Every header that is understood, by the field that it names. A field's own name is understood

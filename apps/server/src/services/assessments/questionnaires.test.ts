@@ -1,6 +1,6 @@
 import {FORMS, TESTS} from '@college-advisor/contract/assessment';
 import {scoreTest} from '@college-advisor/core/assessments/scoring';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {distance} from 'fastest-levenshtein';
 import {describe, expect, it} from 'vitest';
 import {ENNEAGRAM_PORTRAITS} from '../../../starter/assessments/enneagram/portraits';

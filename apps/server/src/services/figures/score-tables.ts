@@ -5,7 +5,7 @@ import type {
     ScoreRanks,
 } from '@college-advisor/contract/figures';
 import {PROVINCES} from '@college-advisor/contract/provinces';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {readBatchLine} from '@college-advisor/core/names/batch';
 import {rankAt, scoreTable} from '@college-advisor/core/prediction/score-table';
 import {rowsByYear} from '@college-advisor/core/prediction/seasons';

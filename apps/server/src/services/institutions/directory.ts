@@ -6,7 +6,7 @@ import {
     REGIONS,
 } from '@college-advisor/contract/institution-traits';
 import {PROVINCES} from '@college-advisor/contract/provinces';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {foldForSearch, type Searchable} from '@college-advisor/core/institution-filter';
 import {listDoubleHighGroups, listFirstClassNames} from '../../repositories/institution-facts';
 import {loadCatalogue, textList, type CatalogueInstitution} from '../catalogue';

@@ -1,6 +1,6 @@
 import type {CityList, FilterOptions} from '@college-advisor/contract/institution-search';
 import type {ProvinceCode} from '@college-advisor/contract/provinces';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import type {Context} from '../context';
 import {cachedWithCatalogue} from '../data-cache';
 import {loadDirectory} from './directory';

@@ -1,7 +1,7 @@
 import type {InstitutionSummary} from '@college-advisor/contract/institution-traits';
 import type {InstitutionPrograms} from '@college-advisor/contract/offerings';
 import {admittedLevel} from '@college-advisor/core/admitted-level';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {listOfferingsAt} from '../../repositories/institution-facts';
 import type {OfferingTable} from '../../repositories/tables/figures';
 import type {Context} from '../context';

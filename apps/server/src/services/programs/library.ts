@@ -7,7 +7,7 @@ import {
     type ProgramSummary,
     type ProgramTree,
 } from '@college-advisor/contract/programs';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {foldForSearch, keywordMatcher} from '@college-advisor/core/institution-filter';
 import type {ProgramTable} from '../../repositories/tables/catalogue';
 import {loadCatalogue} from '../catalogue';

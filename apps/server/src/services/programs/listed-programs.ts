@@ -1,6 +1,6 @@
 import {degreePointSchema, type Offer} from '@college-advisor/contract/offerings';
 import type {GraduateList} from '@college-advisor/contract/programs';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {
     listEvaluatedDisciplines,
     listGraduateDisciplines,

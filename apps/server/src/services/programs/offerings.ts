@@ -1,6 +1,6 @@
 import {pageOf} from '@college-advisor/contract/inputs';
 import type {OfferingList, OfferingSearch} from '@college-advisor/contract/offerings';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import type {Context} from '../context';
 import {figureSource} from '../figure-source';
 import {loadDirectory} from '../institutions/directory';

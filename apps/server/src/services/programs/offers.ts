@@ -2,7 +2,7 @@ import type {Offer, OfferBasis} from '@college-advisor/contract/offerings';
 import type {ProgramLevel, ProgramSummary} from '@college-advisor/contract/programs';
 import {PROVINCE_CODES} from '@college-advisor/contract/provinces';
 import {admittedLevel} from '@college-advisor/core/admitted-level';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {listOfferingsNamed} from '../../repositories/institution-facts';
 import {loadCatalogue} from '../catalogue';
 import {examYear, type Context} from '../context';

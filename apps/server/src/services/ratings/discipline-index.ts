@@ -1,6 +1,6 @@
 import type {Discipline} from '@college-advisor/contract/disciplines';
 import {countGrades} from '@college-advisor/contract/grades';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {explainDiscipline} from '@college-advisor/core/ratings/discipline-explanations';
 import {fieldOf} from '@college-advisor/core/ratings/fields';
 import {loadCatalogue} from '../catalogue';

@@ -1,5 +1,5 @@
 import {gradeOrder, type DisciplineGrade} from '@college-advisor/contract/grades';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {foldForSearch} from '@college-advisor/core/institution-filter';
 import {
     disciplineFinder,

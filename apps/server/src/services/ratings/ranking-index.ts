@@ -1,5 +1,5 @@
 import type {RankingChoice, RankingSource} from '@college-advisor/contract/rankings';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {
     compareRankings,
     compareScopes,

@@ -1,6 +1,6 @@
 import type {RankingEdition, RankingRow} from '@college-advisor/contract/rankings';
 import type {TableRow} from '@college-advisor/contract/reach';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {changeFinder, regroupedKinds} from '@college-advisor/core/ratings/edition-change';
 import {parseRank, sortByRank} from '@college-advisor/core/ratings/published-rank';
 import {listRanksOfRanking, listRanksOfSubject} from '../../repositories/ratings';

@@ -1,5 +1,5 @@
 import {TIER_NAMES} from '@college-advisor/contract/enums';
-import {groupBy} from '../../collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import {findingFor, type PlacedSlot, type Rule} from './rule';
 
 /** Within a tier, or closer than this, the order is a matter of taste. */

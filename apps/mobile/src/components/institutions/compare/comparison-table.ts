@@ -8,7 +8,7 @@ import {
 } from '@college-advisor/contract/institution-traits';
 import {PROGRAM_LEVEL_NAMES} from '@college-advisor/contract/programs';
 import {DASH, formatNumber} from '../../../utils/format';
-import {groupBy} from '../../../utils/group-by';
+import {groupBy} from '@college-advisor/contract/collections';
 import type {Section} from '../../shared/catalogue/SectionedList';
 import {latestRankings, PARTIAL_RANKINGS, rankText} from '../../shared/ratings/ranking-text';
 import {lineCaption} from '../line-text';

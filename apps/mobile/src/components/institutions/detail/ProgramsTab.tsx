@@ -3,7 +3,7 @@ import {PROGRAM_LEVEL_NAMES} from '@college-advisor/contract/programs';
 import {useState} from 'react';
 import {useAppNavigation} from '../../../app/hooks';
 import {joinDetails} from '../../../utils/format';
-import {groupBy} from '../../../utils/group-by';
+import {groupBy} from '@college-advisor/contract/collections';
 import {offerText} from '../../shared/catalogue/offer-text';
 import {OfferingSource} from '../../shared/catalogue/OfferingSource';
 import {SectionedList, type Section} from '../../shared/catalogue/SectionedList';

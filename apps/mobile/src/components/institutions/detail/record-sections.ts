@@ -1,6 +1,6 @@
 import type {AdmissionRecord} from '@college-advisor/contract/figures';
 import {formatNumber, joinDetails} from '../../../utils/format';
-import {groupBy} from '../../../utils/group-by';
+import {groupBy} from '@college-advisor/contract/collections';
 import type {Section} from '../../shared/catalogue/SectionedList';
 
 export interface RecordGroup {

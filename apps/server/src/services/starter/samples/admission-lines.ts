@@ -1,5 +1,5 @@
 import {PROVINCES} from '@college-advisor/contract/provinces';
-import {groupBy} from '@college-advisor/core/collections';
+import {groupBy} from '@college-advisor/contract/collections';
 import type {AdmissionLineTable} from '../../../repositories/tables/figures';
 import {STARTER_IMPORT_ID} from '../../../repositories/tables/imports';
 import {batchesOf, cutOffAt} from './batches';

@@ -1,4 +1,4 @@
-/** `Map.groupBy`, which Node 20 lacks. */
+/** `Map.groupBy`, which Node 20 lacks. It is here because the app may not import core. */
 export const groupBy = <Item, Key>(
     items: Iterable<Item>,
     keyOf: (item: Item) => Key,
