@@ -1,9 +1,9 @@
 import {spawnSync} from 'node:child_process';
-import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {mkdirSync, writeFileSync} from 'node:fs';
 import {dirname, join, relative, resolve} from 'node:path';
 import {expect, it} from 'vitest';
 import config from '../.dependency-cruiser.js';
+import {scratchFolder} from '../apps/server/src/testing/scratch-folder';
 
 const [server, mobile] = ['apps/server/src', 'apps/mobile/src'];
 
@@ -26,7 +26,7 @@ const VIOLATIONS = {
 };
 
 it('has each import rule catch a deliberate violation', () => {
-    const root = mkdtempSync(join(tmpdir(), 'import-rules-'));
+    const root = scratchFolder();
     const write = (path, text) => {
         mkdirSync(dirname(join(root, path)), {recursive: true});
         writeFileSync(join(root, `${path}.ts`), text);
@@ -49,7 +49,6 @@ it('has each import rule catch a deliberate violation', () => {
         ],
         {cwd: root, encoding: 'utf8'},
     );
-    rmSync(root, {recursive: true});
 
     const caught = JSON.parse(stdout).summary.violations.map(({rule, from}) => [rule.name, from]);
     for (const {name} of config.forbidden) {

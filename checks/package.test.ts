@@ -4,7 +4,7 @@ import {join} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {expect, it, onTestFinished} from 'vitest';
 import {installation} from './support/installation';
-import {scratchFolder} from './support/scratch-folder';
+import {scratchFolder} from '../apps/server/src/testing/scratch-folder';
 
 const npm = (cwd, ...args) =>
     execFileSync('npm', [...args, '--loglevel=error'], {

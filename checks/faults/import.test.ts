@@ -4,7 +4,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {expect, it, onTestFinished} from 'vitest';
 import {installation} from '../support/installation';
-import {scratchFolder} from '../support/scratch-folder';
+import {scratchFolder} from '../../apps/server/src/testing/scratch-folder';
 
 const ROWS = 150_000;
 const FLAGS = ['--province', '河南', '--year', '2025', '--track', 'physics', '--batch', '本科批'];

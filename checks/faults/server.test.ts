@@ -3,7 +3,7 @@ import {describe, expect, it, onTestFinished} from 'vitest';
 import {freePort} from '../support/free-port';
 import {installation} from '../support/installation';
 import {startPostgres} from '../support/postgres';
-import {scratchFolder} from '../support/scratch-folder';
+import {scratchFolder} from '../../apps/server/src/testing/scratch-folder';
 
 const PROFILE = {name: '考生', province: '41', track: 'physics', scoreMode: 'real'};
 const WRITERS = 8;

@@ -3,7 +3,7 @@ import {join} from 'node:path';
 import {afterAll, expect, it} from 'vitest';
 import {clientOf, installation} from '../support/installation';
 import {startPostgres} from '../support/postgres';
-import {scratchFolder} from '../support/scratch-folder';
+import {scratchFolder} from '../../apps/server/src/testing/scratch-folder';
 
 const postgres = await startPostgres();
 const advisor = installation({DATABASE_URL: postgres.url});

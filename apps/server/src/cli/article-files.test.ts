@@ -1,8 +1,8 @@
-import {mkdtemp, rm, writeFile} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
+import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import iconv from 'iconv-lite';
-import {afterEach, beforeEach, expect, test} from 'vitest';
+import {beforeEach, expect, test} from 'vitest';
+import {scratchFolder} from '../testing/scratch-folder';
 import {readArticleFiles} from './article-files';
 
 const BODY = '志愿填报从六月二十六日开始，请考生在规定的时间内完成。\n\n---\n\n第二段。';
@@ -10,10 +10,9 @@ const markdown = (head = 'title: 填报时间\ncategory: 高考资讯\ndate: 202
     `---\n${head}\n---\n\n${body}\n`;
 
 let folder;
-beforeEach(async () => {
-    folder = await mkdtemp(join(tmpdir(), 'articles-'));
+beforeEach(() => {
+    folder = scratchFolder();
 });
-afterEach(() => rm(folder, {recursive: true}));
 
 const read = async content => {
     await writeFile(join(folder, 'dates.md'), content);

@@ -1,18 +1,15 @@
-import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {sql} from 'kysely';
-import {afterAll, describe, expect, it} from 'vitest';
+import {describe, expect, it} from 'vitest';
+import {scratchFolder} from '../testing/scratch-folder';
 import {connect} from './connect';
 import {markChanged, readDataVersions} from './data-versions';
 import {migrate} from './migrate';
 
-const folder = mkdtempSync(join(tmpdir(), 'college-advisor-'));
-afterAll(() => rmSync(folder, {recursive: true}));
-
 describe('a SQLite file', () => {
     it('keeps answering reads while a write waits for another process', async () => {
-        const file = join(folder, 'shared.sqlite');
+        const file = join(scratchFolder(), 'shared.sqlite');
         const [server, importer] = [
             connect({kind: 'sqlite', file}),
             connect({kind: 'sqlite', file}),
@@ -33,7 +30,7 @@ describe('a SQLite file', () => {
     });
 
     it('is refused untouched when a newer version wrote it', async () => {
-        const file = join(folder, 'newer.sqlite');
+        const file = join(scratchFolder(), 'newer.sqlite');
         const newer = connect({kind: 'sqlite', file});
         await migrate(newer);
         await sql`insert into kysely_migration values ('9999-future', '2099-01-01')`.execute(newer);

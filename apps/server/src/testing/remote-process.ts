@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {startTestServer, type TestServer} from './test-server';
+import {startTestServer, type NewUser, type TestServer} from './test-server';
 
 /** The child process behind `remote-server.ts`: it holds one test server at a time on loopback. */
 
@@ -51,6 +51,10 @@ const commands = {
     advanceClock: (milliseconds: number) => server!.advanceClock(milliseconds),
     grantVip: async (userId: string, days?: number) => {
         await server!.grantVip(userId, days);
+    },
+    newUser: async (options: NewUser) => {
+        const {userId, token} = await server!.newUser(options);
+        return {userId, token};
     },
     request: async (token: string | undefined, method: Method, url: string, body?: object) => {
         const reply = await server!.callerWith(token)[method](url, body);

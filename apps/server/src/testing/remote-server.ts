@@ -2,16 +2,8 @@ import {fork} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {createRequire} from 'node:module';
 import {join} from 'node:path';
-import type {Session} from '@college-advisor/contract/account';
 import type {ProfileInput} from '@college-advisor/contract/profile';
 import type {Commands, Method} from './remote-process';
-
-const PROFILE: ProfileInput = {
-    name: '考生',
-    province: '41',
-    track: 'physics',
-    scoreMode: 'estimate',
-};
 
 export interface UserOptions {
     vip?: boolean;
@@ -56,30 +48,25 @@ const forkServer = async () => {
 export const startRemoteServer = async () => {
     const {command, stop} = await forkServer();
     const request = command('request');
-    const grantVip = command('grantVip');
 
     const newUser = async ({vip, profile = {}}: UserOptions = {}) => {
         const deviceSecret = randomUUID();
-        const session: Session = (
-            await request(undefined, 'post', '/auth/anonymous', {deviceSecret})
-        ).body;
+        const session = await command('newUser')({
+            vip,
+            profile: profile ?? undefined,
+            deviceSecret,
+        });
         const send = (method: Method) => (url: string, body?: object) =>
             request(session.token, method, url, body);
-        const calls = {
+        return {
+            ...session,
+            deviceSecret,
             get: send('get'),
             post: send('post'),
             put: send('put'),
             patch: send('patch'),
             delete: send('delete'),
         };
-        if (vip) {
-            await grantVip(session.userId);
-        }
-        const saved = profile && (await calls.put('/profile', {...PROFILE, ...profile}));
-        if (saved && saved.status !== 200) {
-            throw new Error(`The profile was refused: ${JSON.stringify(saved.body)}`);
-        }
-        return {...session, deviceSecret, ...calls};
     };
 
     return {
@@ -90,7 +77,7 @@ export const startRemoteServer = async () => {
         advanceClock: command('advanceClock'),
         /** Calls `(server, ...args)` exported by a file in this folder, to arrange data. */
         run: command('run'),
-        grantVip,
+        grantVip: command('grantVip'),
         newUser,
         stop,
     };

@@ -1,5 +1,4 @@
-import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
-import {tmpdir} from 'node:os';
+import {mkdirSync, writeFileSync} from 'node:fs';
 import {dirname, join} from 'node:path';
 import {onTestFinished} from 'vitest';
 import {importPaths} from '../import/import-paths';
@@ -7,6 +6,7 @@ import type {ImportOptions} from '../import/options';
 import {anyTable, DATA_TABLES, type LooseRow} from '../repositories/imports/data-tables';
 import {closeContext, openContext} from '../services/open-context';
 import {readSettings} from '../services/settings';
+import {scratchFolder} from './scratch-folder';
 import {createTestDatabase} from './test-database';
 
 export const HENAN: ImportOptions = {province: '41', year: 2025, track: 'physics', batch: '本科批'};
@@ -18,11 +18,10 @@ const inOrder = <Row>(rows: Row[]): Row[] =>
 export const startImporter = async () => {
     const {location, drop} = await createTestDatabase();
     const context = await openContext({...readSettings({EXAM_YEAR: '2026'}), database: location});
-    const folder = mkdtempSync(join(tmpdir(), 'college-advisor-'));
+    const folder = scratchFolder();
     onTestFinished(async () => {
         await closeContext(context);
         await drop();
-        rmSync(folder, {recursive: true});
     });
     let files = 0;
 

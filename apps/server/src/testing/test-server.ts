@@ -1,3 +1,7 @@
+import {randomUUID} from 'node:crypto';
+import {rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import type {Session} from '@college-advisor/contract/account';
 import type {ProfileInput} from '@college-advisor/contract/profile';
 import {extendedExpiry} from '@college-advisor/core/entitlement';
@@ -17,6 +21,12 @@ export const TEST_PROFILE: ProfileInput = {
     scoreMode: 'estimate',
 };
 
+export interface NewUser {
+    vip?: boolean;
+    profile?: Partial<ProfileInput>;
+    deviceSecret?: string;
+}
+
 interface Options extends Partial<Settings> {
     webRoot?: string;
 }
@@ -24,7 +34,8 @@ interface Options extends Partial<Settings> {
 /** The real server on a throwaway database, with a clock that moves only when told to. */
 export const startTestServer = async ({webRoot, ...overrides}: Options = {}) => {
     const {location, drop} = await createTestDatabase();
-    const defaults = readSettings({RATE_LIMIT: '0', LOG_LEVEL: 'error'}, {demo: true});
+    const DATA_DIR = join(tmpdir(), `college-advisor-${randomUUID()}`);
+    const defaults = readSettings({DATA_DIR, RATE_LIMIT: '0', LOG_LEVEL: 'error'}, {demo: true});
     let time = Date.parse(TEST_START);
     const now = () => new Date(time);
     const context = await openContext({...defaults, database: location, ...overrides}, now);
@@ -53,11 +64,8 @@ export const startTestServer = async ({webRoot, ...overrides}: Options = {}) => 
         setVipExpiry(context.db, userId, extendedExpiry(null, days, now()));
 
     /** A new account. A `profile`, even an empty one, is saved over `TEST_PROFILE`. */
-    const newUser = async ({
-        vip,
-        profile,
-    }: {vip?: boolean; profile?: Partial<ProfileInput>} = {}) => {
-        const session: Session = (await callerWith().post('/auth/anonymous', {})).body;
+    const newUser = async ({vip, profile, deviceSecret}: NewUser = {}) => {
+        const session: Session = (await callerWith().post('/auth/anonymous', {deviceSecret})).body;
         const user = {...session, ...callerWith(session.token)};
         if (vip) {
             await grantVip(user.userId);
@@ -82,6 +90,7 @@ export const startTestServer = async ({webRoot, ...overrides}: Options = {}) => 
             await app.close();
             await closeContext(context);
             await drop();
+            await rm(DATA_DIR, {recursive: true, force: true});
         },
     };
 };
