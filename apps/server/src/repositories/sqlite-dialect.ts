@@ -19,6 +19,19 @@ const PREPARED_SQL_CHARACTERS = 500_000;
 export const isSqliteBusy = (error: unknown): boolean =>
     error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
 
+/** The addon takes three times as long to make an object of a row as JavaScript does. */
+const readObjects = (statement: Sqlite.Statement<unknown[]>, parameters: readonly unknown[]) => {
+    const rows = statement.raw().all(parameters) as unknown[][];
+    const names = statement.columns().map(({name}) => name);
+    // Copies of one object share its shape, which keeps wide rows quick to read.
+    const blank = Object.fromEntries<unknown>(names.map(name => [name, null]));
+    return rows.map(values => {
+        const row = {...blank};
+        names.forEach((name, at) => (row[name] = values[at]));
+        return row;
+    });
+};
+
 /** Kysely prepares every statement afresh, which can cost more than running it. */
 const withPreparedStatements = (database: Sqlite.Database): SqliteDatabase => {
     const statements = new LRUCache<string, Sqlite.Statement<unknown[]>>({
@@ -28,8 +41,14 @@ const withPreparedStatements = (database: Sqlite.Database): SqliteDatabase => {
     });
     return {
         prepare: text => {
-            const statement = statements.memo(text);
-            return statement.busy ? database.prepare(text) : statement;
+            const kept = statements.memo(text);
+            const statement = kept.busy ? database.prepare(text) : kept;
+            return {
+                reader: statement.reader,
+                all: parameters => readObjects(statement, parameters),
+                run: parameters => statement.run(parameters),
+                iterate: parameters => statement.raw(false).iterate(parameters),
+            };
         },
         close: () => database.close(),
     };
