@@ -51,11 +51,10 @@ export const commitChange = async (
                 throw new Overtaken();
             }
             await write(trx);
-            const changed = new Set(scopes);
-            if (offerings && (await changeOfferings(trx, offerings))) {
-                changed.add('catalogue');
+            if (offerings) {
+                await changeOfferings(trx, offerings);
             }
-            await markChanged(trx, changed);
+            await markChanged(trx, new Set(scopes));
         });
     } finally {
         await stage.close();

@@ -1,9 +1,7 @@
 import {resolve} from 'node:path';
-import type {Database} from '../repositories/database';
-import {matchesStaged, NEVER} from '../repositories/imports/conditions';
 import type {DataTable} from '../repositories/imports/data-tables';
 import {listImports, readRevision, recordImport} from '../repositories/imports/history';
-import {copyStaged, refreshStatistics, retireRows} from '../repositories/imports/replacement';
+import {refreshStatistics} from '../repositories/imports/replacement';
 import type {Context} from '../services/context';
 import {commitChange, retryIfOvertaken} from './commit';
 import {Draft} from './draft';
@@ -12,8 +10,9 @@ import {chooseTables} from './layout/choose-tables';
 import type {Layout} from './layout/layout';
 import {Notes} from './notes';
 import type {ImportOptions} from './options';
-import {changesAnything, planImport, type Counts, type Plan} from './plan';
+import {planImport, type Counts} from './plan';
 import {readFile, type OpenFile, type UnmatchedName} from './read-file';
+import {prepareWrites} from './write-plan';
 
 export interface FileReport {
     path: string;
@@ -32,28 +31,13 @@ export const openFile = async (path: string, options: ImportOptions): Promise<Op
     return {path, notes, layouts: chooseTables(await openSheets(path), options, notes)};
 };
 
-const writeTables = async (trx: Database, plan: Plan, importId: number): Promise<void> => {
-    for (const {stage, dropped, twins, counts} of plan.tables.filter(table =>
-        changesAnything(table.counts),
-    )) {
-        await retireRows(trx, stage, twins, importId);
-        await retireRows(trx, stage, dropped, importId);
-        await retireRows(
-            trx,
-            stage,
-            counts.replaced + counts.unchanged > 0 ? matchesStaged(stage) : NEVER,
-            importId,
-        );
-        await copyStaged(trx, stage, importId);
-    }
-};
-
 const importOnce = async (
-    {db, now, settings}: Context,
+    context: Context,
     path: string,
     options: ImportOptions,
     onProgress: (share: number) => void,
 ): Promise<FileReport> => {
+    const {db, now, settings} = context;
     const file = await openFile(path, options);
     const {table} = file.layouts[0]!.kind;
     const filePath = resolve(path);
@@ -65,6 +49,7 @@ const importOnce = async (
         const id = ((await listImports(db)).at(-1)?.id ?? 0) + 1;
         const commits = !options.dryRun && plan.scopes.size > 0;
         if (commits) {
+            const writeTables = await prepareWrites(context, plan);
             await commitChange(db, {...plan, revision}, async trx => {
                 await recordImport(trx, {
                     id,
@@ -75,7 +60,7 @@ const importOnce = async (
                     rowCount: rowsRead,
                     undoneAt: null,
                 });
-                await writeTables(trx, plan, id);
+                await writeTables(trx, id);
             });
         }
         if (commits && settings.database.kind === 'postgres') {

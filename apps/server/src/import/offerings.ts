@@ -4,6 +4,7 @@ import {readProgramName} from '@college-advisor/core/names/program';
 import type {Database} from '../repositories/database';
 import {allOf, isOneOf, not, type Condition} from '../repositories/imports/conditions';
 import {
+    dropKnownOfferings,
     OFFERING_KEY,
     pageOfferedLines,
     type OfferedLine,
@@ -46,6 +47,7 @@ export const stageOfferings = async (
             await stage.add(lines.map(offeringOf));
         }
     }
+    await dropKnownOfferings(db, {stage, rebuilt});
     if (rebuilt.length > 0) {
         await stage.index(OFFERING_KEY);
     }

@@ -11,7 +11,7 @@ import {
     not,
     type Condition,
 } from '../repositories/imports/conditions';
-import {identityOf, type DataTable} from '../repositories/imports/data-tables';
+import {identityOf, isProvincial, type DataTable} from '../repositories/imports/data-tables';
 import {listImports} from '../repositories/imports/history';
 
 import {
@@ -123,6 +123,15 @@ export const planImport = async (
         const change = await changeOf(db, table);
         plan.tables.push(change);
         if (!changesAnything(change.counts)) {
+            continue;
+        }
+        const {replaced, removed} = change.counts;
+        if (
+            stage.table === 'institutions' &&
+            isProvincial(file.table) &&
+            replaced + removed === 0
+        ) {
+            plan.scopes.add('newcomers');
             continue;
         }
         const scopes = [

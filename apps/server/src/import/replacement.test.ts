@@ -1,5 +1,6 @@
 import {describe, expect, it} from 'vitest';
 import {readDataVersions} from '../repositories/data-versions';
+import {loadDirectory} from '../services/institutions/directory';
 import {HENAN, startImporter} from '../testing/test-importer';
 import {readCoverage} from './coverage';
 import {importPaths} from './import-paths';
@@ -100,10 +101,25 @@ describe('importing again', () => {
     it('marks only the scopes that changed', async () => {
         const {load, context} = await startImporter();
         await load(lines(...THREE), HENAN);
-        const before = await readDataVersions(context.db);
-        await load(lines('郑州大学,法学,150'), HENAN);
-        const after = await readDataVersions(context.db);
-        expect(Object.keys(after).filter(scope => after[scope] !== before[scope])).toEqual(['41']);
+        const markedBy = async (...file) => {
+            const before = await readDataVersions(context.db);
+            await load(...file);
+            const after = await readDataVersions(context.db);
+            return Object.keys(after).filter(scope => after[scope] !== before[scope]);
+        };
+        expect(await markedBy(lines('郑州大学,法学,150'), HENAN)).toEqual(['41']);
+        expect(await markedBy(lines('郑州大学,哲学,160'), HENAN)).toEqual(['41']);
+        expect(await markedBy(lines('无名学院,法学,900'), HENAN)).toEqual(['41', 'newcomers']);
+        expect(await markedBy('学校名称,办学层次\n新建学院,本科')).toEqual(['catalogue']);
+    });
+
+    it('shows a running server the institutions that new lines bring', async () => {
+        const {load, context} = await startImporter();
+        const names = async () =>
+            [...(await loadDirectory(context)).values()].map(({summary}) => summary.name);
+        expect(await names()).not.toContain('无名学院');
+        await load(lines('无名学院,法学,900'), HENAN);
+        expect(await names()).toContain('无名学院');
     });
 
     it('lets imports that run at once both land', async () => {

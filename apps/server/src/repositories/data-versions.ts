@@ -2,8 +2,12 @@ import {randomUUID} from 'node:crypto';
 import type {ProvinceCode} from '@college-advisor/contract/provinces';
 import type {Database} from './database';
 
-/** A province's figures (lines, score tables, batch lines), or everything nationwide. */
-export type DataScope = ProvinceCode | 'catalogue';
+/**
+ * A province's figures (lines, score tables, batch lines), or everything nationwide. Most of a
+ * province's files also name an institution or two that nothing else knows. Those are `newcomers`,
+ * kept apart so that grades and rankings need not be read again for them.
+ */
+export type DataScope = ProvinceCode | 'catalogue' | 'newcomers';
 export type DataVersions = Partial<Record<DataScope, string>>;
 
 export const readDataVersions = async (db: Database): Promise<DataVersions> => {

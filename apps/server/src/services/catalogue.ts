@@ -3,7 +3,7 @@ import {groupBy} from '@college-advisor/contract/collections';
 import {foldForSearch, regionsOf, type Searchable} from '@college-advisor/core/institution-filter';
 import {listInstitutionNames, listInstitutions, listPrograms} from '../repositories/catalogue';
 import type {InstitutionTable, ProgramTable} from '../repositories/tables/catalogue';
-import {cachedWithCatalogue} from './data-cache';
+import {cachedWithCatalogue, cachedWithInstitutions} from './data-cache';
 import {Refusal} from './refusal';
 
 export interface CatalogueInstitution extends Searchable {
@@ -29,8 +29,13 @@ const summarise = (row: InstitutionTable): InstitutionSummary => {
     return {id, name, province, city, type, level, ownership, badges, regionTags, parentId};
 };
 
+const loadPrograms = cachedWithCatalogue(
+    async ({db}) => new Map((await listPrograms(db)).map(row => [row.code, row])),
+);
+
 /** Every institution and program, held in memory: there are only a few thousand of each. */
-export const loadCatalogue = cachedWithCatalogue(async ({db}): Promise<Catalogue> => {
+export const loadCatalogue = cachedWithInstitutions(async (context): Promise<Catalogue> => {
+    const {db} = context;
     const otherNames = groupBy(await listInstitutionNames(db), name => name.institutionId);
     const institutions = (await listInstitutions(db)).map(row => {
         const formerNames = (otherNames.get(row.id) ?? [])
@@ -39,8 +44,7 @@ export const loadCatalogue = cachedWithCatalogue(async ({db}): Promise<Catalogue
         const searchText = foldForSearch([row.name, ...formerNames, row.nameEn ?? ''].join('\n'));
         return [row.id, {row, summary: summarise(row), formerNames, searchText}] as const;
     });
-    const programs = (await listPrograms(db)).map(row => [row.code, row] as const);
-    return {institutions: new Map(institutions), programs: new Map(programs)};
+    return {institutions: new Map(institutions), programs: await loadPrograms(context)};
 });
 
 export const requireInstitution = ({institutions}: Catalogue, id: string): CatalogueInstitution => {

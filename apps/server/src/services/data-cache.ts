@@ -44,3 +44,9 @@ export const cachedUntilImport = <Keys extends (string | number)[], Value>(
 /** The common case: one value built from nationwide data. */
 export const cachedWithCatalogue = <Value>(build: (context: Context) => Promise<Value>) =>
     cachedUntilImport<[], Value>(() => ['catalogue'], build);
+
+export const EVERY_INSTITUTION = ['catalogue', 'newcomers'] as const;
+
+/** For a value that covers every institution, also those that only a province's figures name. */
+export const cachedWithInstitutions = <Value>(build: (context: Context) => Promise<Value>) =>
+    cachedUntilImport<[], Value>(() => EVERY_INSTITUTION, build);

@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import type {Database} from '../database';
-import {isOneOf, type Condition} from './conditions';
+import {allOf, isOneOf, type Condition} from './conditions';
 import type {Stage} from './stage';
 
 export interface OfferedLine {
@@ -43,22 +43,30 @@ export interface OfferingChanges {
 
 export const OFFERING_KEY = ['institutionId', 'programName', 'batch'];
 
-/** Whether anything changed. */
+/** The same offering, in the same year or a later one. */
+const covers = (a: string, b: string): Condition =>
+    allOf(
+        ...OFFERING_KEY.map(column => sql<boolean>`${sql.id(a, column)} = ${sql.id(b, column)}`),
+        sql`${sql.id(a, 'lastYear')} >= ${sql.id(b, 'lastYear')}`,
+    );
+
+/** Takes out of the stage what would change nothing, so that the transaction has less to do. */
+export const dropKnownOfferings = async (db: Database, {stage, rebuilt}: OfferingChanges) => {
+    await sql`delete from ${sql.id(stage.name)} where not (${isOneOf('institutionId', rebuilt)})
+        and exists (select 1 from offerings where ${covers('offerings', stage.name)})`.execute(db);
+};
+
 export const changeOfferings = async (trx: Database, {stage, rebuilt}: OfferingChanges) => {
     const staged = sql.id(stage.name);
-    const removed = await sql`delete from offerings where ${isOneOf('institutionId', rebuilt)}
-        and not exists (select 1 from ${staged} as kept
-            where kept."institutionId" = offerings."institutionId"
-                and kept."programName" = offerings."programName"
-                and kept.batch = offerings.batch
-                and kept."lastYear" >= offerings."lastYear")`.execute(trx);
-    const added =
-        await sql`insert into offerings ("institutionId", "programName", batch, "lastYear")
+    await sql`delete from offerings where ${isOneOf('institutionId', rebuilt)}
+        and not exists (select 1 from ${staged} where ${covers(stage.name, 'offerings')})`.execute(
+        trx,
+    );
+    await sql`insert into offerings ("institutionId", "programName", batch, "lastYear")
         select "institutionId", "programName", batch, max("lastYear") from ${staged}
         group by "institutionId", "programName", batch
         on conflict ("institutionId", "programName", batch) do update
         set "lastYear" = excluded."lastYear" where excluded."lastYear" > offerings."lastYear"`.execute(
-            trx,
-        );
-    return Boolean(removed.numAffectedRows || added.numAffectedRows);
+        trx,
+    );
 };

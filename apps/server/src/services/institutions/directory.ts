@@ -10,9 +10,9 @@ import {groupBy} from '@college-advisor/contract/collections';
 import {foldForSearch, type Searchable} from '@college-advisor/core/institution-filter';
 import {listDoubleHighGroups, listFirstClassNames} from '../../repositories/institution-facts';
 import {loadCatalogue, textList, type CatalogueInstitution} from '../catalogue';
-import {cachedWithCatalogue} from '../data-cache';
+import {cachedWithInstitutions} from '../data-cache';
 import {loadPrestigeOrder} from '../ratings/orders';
-import {byChineseName, byProminence} from './prominence';
+import {byChineseName, sortByProminence} from './prominence';
 import {SHORT_NAMES} from './short-names';
 import {isUnverified} from './unverified';
 
@@ -61,7 +61,7 @@ const traitTextOf = ({summary}: CatalogueInstitution): string =>
     );
 
 /** Every institution by id, in the default order of lists. */
-export const loadDirectory = cachedWithCatalogue(async context => {
+export const loadDirectory = cachedWithInstitutions(async context => {
     const {institutions} = await loadCatalogue(context);
     const firstClass = groupBy(await listFirstClassNames(context.db), row => row.institutionId);
     const doubleHigh = groupBy(await listDoubleHighGroups(context.db), row => row.institutionId);
@@ -84,11 +84,9 @@ export const loadDirectory = cachedWithCatalogue(async context => {
         };
     });
     const orders = await Promise.all(BATCHES.map(batch => loadPrestigeOrder(context, batch)));
-    const compare = byProminence(
+    const sorted = sortByProminence(
+        entries,
         ({id, level}) => orders[BATCHES.indexOf(level ?? 'bachelor')]?.ranks.get(id)?.rank,
     );
-    entries.sort(
-        (a, b) => Number(a.unverified) - Number(b.unverified) || compare(a.summary, b.summary),
-    );
-    return new Map(entries.map(entry => [entry.summary.id, entry]));
+    return new Map(sorted.map(entry => [entry.summary.id, entry]));
 });

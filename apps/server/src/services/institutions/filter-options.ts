@@ -2,7 +2,7 @@ import type {CityList, FilterOptions} from '@college-advisor/contract/institutio
 import type {ProvinceCode} from '@college-advisor/contract/provinces';
 import {groupBy} from '@college-advisor/contract/collections';
 import type {Context} from '../context';
-import {cachedWithCatalogue} from '../data-cache';
+import {cachedWithInstitutions} from '../data-cache';
 import {loadDirectory} from './directory';
 import {byChineseName} from './prominence';
 
@@ -12,7 +12,7 @@ const byFrequency = <Value>(values: Value[], keyOf: (value: Value) => string): V
         .sort(([a, ofA], [b, ofB]) => ofB.length - ofA.length || byChineseName(a, b))
         .flatMap(([, group]) => group.slice(0, 1));
 
-const loadCities = cachedWithCatalogue(async context => {
+const loadCities = cachedWithInstitutions(async context => {
     const places = [...(await loadDirectory(context)).values()].flatMap(
         ({summary: {province, city}}) => (province && city ? [{province, city}] : []),
     );
@@ -30,7 +30,7 @@ export const listCities = async (
     return {items, total: items.length};
 };
 
-export const loadFilterOptions = cachedWithCatalogue(async (context): Promise<FilterOptions> => {
+export const loadFilterOptions = cachedWithInstitutions(async (context): Promise<FilterOptions> => {
     const entries = [...(await loadDirectory(context)).values()];
     const tiers = new Set(entries.flatMap(entry => entry.doubleHighTier ?? []));
     return {

@@ -16,11 +16,24 @@ const CLASSES: ((summary: InstitutionSummary) => boolean)[] = [
 ];
 
 /** Well-known before obscure. It only orders lists, and is never shown as a ranking. */
-export const byProminence =
-    (rankOf: (summary: InstitutionSummary) => number | undefined) =>
-    (a: InstitutionSummary, b: InstitutionSummary): number =>
-        CLASSES.findIndex(holds => holds(a)) - CLASSES.findIndex(holds => holds(b)) ||
-        (rankOf(a) ?? Number.MAX_SAFE_INTEGER) - (rankOf(b) ?? Number.MAX_SAFE_INTEGER) ||
-        Number(a.parentId !== null) - Number(b.parentId !== null) ||
-        byChineseName(a.name, b.name) ||
-        byChineseName(a.id, b.id);
+export const sortByProminence = <Entry extends {summary: InstitutionSummary; unverified: boolean}>(
+    entries: Entry[],
+    rankOf: (summary: InstitutionSummary) => number | undefined,
+): Entry[] =>
+    entries
+        .map(entry => ({
+            entry,
+            summary: entry.summary,
+            standing: CLASSES.findIndex(holds => holds(entry.summary)),
+            rank: rankOf(entry.summary) ?? Number.MAX_SAFE_INTEGER,
+        }))
+        .sort(
+            (a, b) =>
+                Number(a.entry.unverified) - Number(b.entry.unverified) ||
+                a.standing - b.standing ||
+                a.rank - b.rank ||
+                Number(a.summary.parentId !== null) - Number(b.summary.parentId !== null) ||
+                byChineseName(a.summary.name, b.summary.name) ||
+                byChineseName(a.summary.id, b.summary.id),
+        )
+        .map(({entry}) => entry);

@@ -6,7 +6,7 @@ import type {Market} from '@college-advisor/core/prediction/market';
 import {listBatchLines} from '../../repositories/figures';
 import {loadCatalogue, type Catalogue} from '../catalogue';
 import {examYear, type Context} from '../context';
-import {cachedUntilImport, dataVersion} from '../data-cache';
+import {cachedUntilImport, dataVersion, EVERY_INSTITUTION} from '../data-cache';
 import {figureSource} from '../figure-source';
 import {loadGrades, type Grades} from '../ratings/grades';
 import {builtMarket} from './built-markets';
@@ -33,7 +33,7 @@ export interface OpenMarket {
 const cachedMarket = cachedUntilImport(
     (province: ProvinceCode, _track: Track, _year: number, _figures: 'sample' | 'real') => [
         province,
-        'catalogue',
+        ...EVERY_INSTITUTION,
     ],
     async (context, province, track) => {
         const version = await dataVersion(context, [province, 'catalogue']);

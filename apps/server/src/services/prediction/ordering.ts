@@ -63,6 +63,9 @@ const byAverageRank = (histories: Histories): RowOrder => ({
     },
 });
 
+/** These depend on nothing but their table, so they outlast a change to the catalogue. */
+const balancedOrders = new WeakMap<Histories, RowOrder>();
+
 const byList = (histories: Histories, balanced: RowOrder, list: RankedList): RowOrder => ({
     sortedBy: list.title,
     ...rankedOrder(histories, balanced, id => list.keyOf(id)?.value),
@@ -78,12 +81,13 @@ export const loadOrdering = async (
     const lists = await loadLists(context, catalogue, batch);
     const known = new Map<Histories, Partial<Record<Strategy, RowOrder>>>();
     return (histories, strategy) => {
-        const orders = known.get(histories) ?? {};
-        known.set(histories, orders);
-        const balanced = (orders.balanced ??= byAverageRank(histories));
+        const balanced = balancedOrders.get(histories) ?? byAverageRank(histories);
+        balancedOrders.set(histories, balanced);
         if (strategy === 'balanced') {
             return balanced;
         }
+        const orders = known.get(histories) ?? {};
+        known.set(histories, orders);
         const list = lists[strategy];
         return list
             ? (orders[strategy] ??= byList(histories, balanced, list))

@@ -2,7 +2,7 @@ import type {Batch} from '@college-advisor/contract/enums';
 import {prestigeEdition, type PrestigeRank} from '@college-advisor/core/ratings/prestige';
 import {listCityRanks, listRanksOfRanking} from '../../repositories/ratings';
 import {loadCatalogue} from '../catalogue';
-import {cachedUntilImport, cachedWithCatalogue} from '../data-cache';
+import {cachedUntilImport, cachedWithCatalogue, EVERY_INSTITUTION} from '../data-cache';
 
 /** One edition of one list. Whatever it does not hold is unranked. */
 export interface Order<Rank> {
@@ -16,22 +16,28 @@ const PRESTIGE_RANKINGS: Record<Batch, string> = {
     junior: '软科中国高职院校排名',
 };
 
+const loadPrestigeEdition = cachedUntilImport(
+    (_name: string) => ['catalogue'],
+    async ({db}, name) => prestigeEdition(await listRanksOfRanking(db, name)),
+);
+
 /** By institution id. A campus stands with its university, which is ranked as a whole. */
 export const loadPrestigeOrder = cachedUntilImport<[Batch], Order<PrestigeRank> | null>(
-    () => ['catalogue'],
+    () => EVERY_INSTITUTION,
     async (context, batch) => {
         const name = PRESTIGE_RANKINGS[batch];
-        const edition = prestigeEdition(await listRanksOfRanking(context.db, name));
+        const edition = await loadPrestigeEdition(context, name);
         if (!edition) {
             return null;
         }
+        const ranks = new Map(edition.ranks);
         for (const {row} of (await loadCatalogue(context)).institutions.values()) {
             const ofParent = edition.ranks.get(row.parentId ?? '');
-            if (ofParent && !edition.ranks.has(row.id)) {
-                edition.ranks.set(row.id, ofParent);
+            if (ofParent && !ranks.has(row.id)) {
+                ranks.set(row.id, ofParent);
             }
         }
-        return {name, ...edition};
+        return {name, year: edition.year, ranks};
     },
 );
 
