@@ -4,9 +4,8 @@ import closeWithGrace from 'close-with-grace';
 import type {Command} from 'commander';
 import {buildApp} from '../app';
 import {closeContext, openContext} from '../services/open-context';
-import {warmMarkets} from '../services/prediction/warm-markets';
-import {warmRatings} from '../services/ratings/warm-ratings';
 import {readSettings} from '../services/settings';
+import {keepWarm, warmCatalogue} from '../services/warm-up';
 
 const serve = async ({demo}: {demo?: boolean}) => {
     const settings = readSettings(process.env, {demo});
@@ -15,9 +14,9 @@ const serve = async ({demo}: {demo?: boolean}) => {
     const app = await buildApp(context, existsSync(webRoot) ? webRoot : undefined);
     app.addHook('onClose', () => closeContext(context));
     closeWithGrace({delay: 10_000, logger: false}, () => app.close());
-    await warmRatings(context);
+    await warmCatalogue(context);
     const address = await app.listen({port: settings.port, host: settings.host});
-    warmMarkets(context);
+    keepWarm(context);
     console.log(`App: ${address}/app/\nAPI: ${address}/docs`);
 };
 

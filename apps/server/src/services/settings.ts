@@ -46,6 +46,7 @@ export const readSettings = (environment: NodeJS.ProcessEnv, {demo = false} = {}
         port: env.PORT,
         host: env.HOST,
         database: database as DatabaseLocation,
+        cacheDir: join(env.DATA_DIR, 'cache'),
         examYear: env.EXAM_YEAR,
         rateLimit: env.RATE_LIMIT,
         signInLimit: env.SIGN_IN_LIMIT,

@@ -1,17 +1,25 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {PROVINCE_CODES, tracksFor} from '@college-advisor/contract/provinces';
-import {hasAdmissionLines} from '../../repositories/catalogue';
-import {examYear, type Context} from '../context';
-import {dataVersion} from '../data-cache';
-import {loadMarket} from './markets';
+import {hasAdmissionLines} from '../repositories/catalogue';
+import {examYear, type Context} from './context';
+import {dataVersion, EVERY_INSTITUTION} from './data-cache';
+import {loadFilterOptions} from './institutions/filter-options';
+import {loadMarket} from './prediction/markets';
+import {warmRatings} from './ratings/warm-ratings';
 
 const POLL_MS = 5_000;
 
+/** Reads the nationwide data that the first visitor would otherwise wait for. */
+export const warmCatalogue = async (context: Context): Promise<void> => {
+    await loadFilterOptions(context);
+    await warmRatings(context);
+};
+
 const currentState = async (context: Context) =>
-    `${examYear(context)}/${await dataVersion(context, [...PROVINCE_CODES, 'catalogue'])}`;
+    `${examYear(context)}/${await dataVersion(context, [...PROVINCE_CODES, ...EVERY_INSTITUTION])}`;
 
 /** Gives way as soon as the data changes again: an import of many files is still under way. */
-const buildAll = async (context: Context, state: string, signal: AbortSignal) => {
+const warmMarkets = async (context: Context, state: string, signal: AbortSignal) => {
     if (!(await hasAdmissionLines(context.db))) {
         return;
     }
@@ -26,13 +34,14 @@ const buildAll = async (context: Context, state: string, signal: AbortSignal) =>
     }
 };
 
-const keepWarm = async (context: Context, signal: AbortSignal) => {
+const watchForImports = async (context: Context, signal: AbortSignal) => {
     let built: string | undefined;
     while (!signal.aborted) {
         try {
             const state = await currentState(context);
             if (state !== built) {
-                await buildAll(context, state, signal);
+                await warmCatalogue(context);
+                await warmMarkets(context, state, signal);
                 built = state;
             }
         } catch {
@@ -42,10 +51,10 @@ const keepWarm = async (context: Context, signal: AbortSignal) => {
     }
 };
 
-/** Builds every market in the background, now and after each import, so that no student waits. */
-export const warmMarkets = (context: Context): void => {
+/** Loads every market in the background, now and after each import, so that no student waits. */
+export const keepWarm = (context: Context): void => {
     const stop = new AbortController();
-    const running = keepWarm(context, stop.signal);
+    const running = watchForImports(context, stop.signal);
     context.cleanups.push(() => {
         stop.abort();
         return running;
