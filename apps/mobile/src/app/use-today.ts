@@ -1,6 +1,7 @@
+import {dayInChina} from '@college-advisor/contract/china-time';
 import {useSyncExternalStore} from 'react';
 import {AppState} from 'react-native';
-import {dayInChina, type Day} from '../utils/china-day';
+import type {Day} from '../utils/china-day';
 
 const CHECK_INTERVAL_MS = 10_000;
 

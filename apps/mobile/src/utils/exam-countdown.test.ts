@@ -1,4 +1,4 @@
-import {dayInChina} from './china-day';
+import {dayInChina} from '@college-advisor/contract/china-time';
 import {countdownOn} from './exam-countdown';
 
 const [HENAN, SHANDONG, SHANGHAI, XINJIANG] = ['41', '37', '31', '65'];

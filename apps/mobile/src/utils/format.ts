@@ -1,8 +1,8 @@
-import {CHINA_UTC_OFFSET} from '@college-advisor/contract/china-time';
+import {clockInChina, dayInChina} from '@college-advisor/contract/china-time';
 import type {InstitutionSummary} from '@college-advisor/contract/institution-traits';
 import {LEVEL_NAMES} from '@college-advisor/contract/institution-traits';
 import {PROVINCES} from '@college-advisor/contract/provinces';
-import {formatInTimeZone} from 'date-fns-tz';
+import {format, parseISO} from 'date-fns';
 
 /** What every unknown value is shown as. */
 export const DASH = '—';
@@ -14,10 +14,10 @@ export const formatNumber = (value: number | null | undefined): string =>
         : String(value).replace(/\d+/, whole => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 
 export const formatDate = (time: string | Date): string =>
-    formatInTimeZone(time, CHINA_UTC_OFFSET, 'yyyy年M月d日');
+    format(parseISO(dayInChina(time)), 'yyyy年M月d日');
 
 export const formatDateTime = (time: string | Date): string =>
-    formatInTimeZone(time, CHINA_UTC_OFFSET, 'yyyy年M月d日 HH:mm');
+    `${formatDate(time)} ${clockInChina(time)}`;
 
 /** The parts that are known, as one line. */
 export const joinDetails = (...parts: (string | false | null | undefined)[]): string =>
