@@ -74,6 +74,8 @@ export const createStore = (client: Client, saved: SavedSlices) =>
             })
                 .prepend(createListeners().middleware)
                 .concat(api.middleware),
+        // By default a reply waits for the next frame, and its rendering then holds that frame up.
+        enhancers: defaults => defaults({autoBatch: {type: 'timer', timeout: 0}}),
     });
 
 export type AppStore = ReturnType<typeof createStore>;

@@ -18,6 +18,8 @@ const parseParams = (text: string | null): object | undefined => {
 export const browserAddress: LinkingOptions<StackRoutes> = {
     enabled: Platform.OS === 'web',
     prefixes: [],
+    // Following an address then opens its screen over the tabs, and does not make them anew.
+    config: {initialRouteName: 'Tabs', screens: {}},
     getPathFromState: state => {
         const {name = 'Home', params} = findFocusedRoute(state) ?? {};
         if (['Home', 'Tabs', 'Onboarding'].includes(name)) {

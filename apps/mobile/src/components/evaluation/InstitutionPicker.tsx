@@ -1,5 +1,4 @@
 import type {InstitutionSummary} from '@college-advisor/contract/institution-traits';
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useFavoritesQuery} from '../../api/favorites';
@@ -11,6 +10,7 @@ import {PagedList} from '../shared/PagedList';
 import {QueryState} from '../shared/QueryState';
 import {SearchBox} from '../shared/SearchBox';
 import {Text} from '../shared/Text';
+import {VirtualList} from '../shared/VirtualList';
 
 interface Props {
     onPick: (institution: InstitutionSummary) => void;
@@ -36,10 +36,9 @@ const Favorites = ({onPick}: Props) => (
             items.length === 0 ? (
                 <EmptyState title="输入院校名称开始搜索" message="收藏过的院校也会列在这里。" />
             ) : (
-                <FlashList
+                <VirtualList
                     data={items}
                     keyExtractor={({id}) => id}
-                    keyboardShouldPersistTaps="handled"
                     ListHeaderComponent={
                         <Text bold color="secondary" style={styles.heading}>
                             我的收藏

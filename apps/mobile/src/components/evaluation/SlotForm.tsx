@@ -1,5 +1,4 @@
 import {type NamedProgram} from '@college-advisor/contract/evaluation-report';
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useSlotOptionsQuery} from '../../api/evaluations';
@@ -11,6 +10,7 @@ import {SampleNotice} from '../shared/Notice';
 import {SearchBox} from '../shared/SearchBox';
 import {Text} from '../shared/Text';
 import {ToggleRow} from '../shared/ToggleRow';
+import {VirtualList} from '../shared/VirtualList';
 import {ChosenPrograms} from './ChosenPrograms';
 import {GroupField} from './GroupField';
 import {NoPrograms} from './NoPrograms';
@@ -76,12 +76,10 @@ export const SlotForm = ({draft, form, onReplace}: Props) => {
     );
 
     return (
-        <FlashList
+        <VirtualList
             data={shown}
             extraData={programs}
             keyExtractor={({code}) => code}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{disabled: true}}
             ListHeaderComponent={header}
             ListEmptyComponent={<NoPrograms query={query} />}
             renderItem={({item}) => (

@@ -16,11 +16,12 @@ const UNDER_THE_LINE = ['belowBatchLine', 'belowPastBatchLine'];
 
 interface Props {
     prediction?: Prediction;
+    loading: boolean;
     blank: boolean;
     rankRequest?: string;
 }
 
-export const PlannerHeader = ({prediction, blank, rankRequest}: Props) => {
+export const PlannerHeader = ({prediction, loading, blank, rankRequest}: Props) => {
     const {request, change} = usePlanner();
     const {batch, view} = request;
     const navigation = useAppNavigation();
@@ -66,7 +67,7 @@ export const PlannerHeader = ({prediction, blank, rankRequest}: Props) => {
                         style={styles.link}
                     />
                 </View>
-                {hasRecords && <ResultControls prediction={prediction} />}
+                {(prediction ? hasRecords : loading) && <ResultControls prediction={prediction} />}
             </View>
         </>
     );

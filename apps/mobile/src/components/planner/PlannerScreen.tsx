@@ -1,5 +1,4 @@
 import type {Prediction, ResultRow} from '@college-advisor/contract/prediction';
-import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useAppNavigation} from '../../app/hooks';
@@ -10,6 +9,7 @@ import {EmptyState} from '../shared/EmptyState';
 import {QueryState} from '../shared/QueryState';
 import {Screen} from '../shared/Screen';
 import {usePullToRefresh} from '../shared/use-pull-to-refresh';
+import {VirtualList} from '../shared/VirtualList';
 import {GroupFooter} from './GroupFooter';
 import {GroupHeading} from './GroupHeading';
 import {groupsOf, type Group} from './groups';
@@ -61,15 +61,18 @@ export const PlannerScreen = () => {
             scroll={false}
             overlapped
             action={{label: listed ? `志愿表 ${listed}` : '志愿表', onPress: openList}}>
-            <FlashList
+            <VirtualList
                 {...refresh}
                 data={items}
                 keyExtractor={item => item.key}
                 getItemType={item => item.kind}
-                keyboardShouldPersistTaps="handled"
-                maintainVisibleContentPosition={{disabled: true}}
                 ListHeaderComponent={
-                    <PlannerHeader prediction={latest} blank={blank} rankRequest={rankRequest} />
+                    <PlannerHeader
+                        prediction={latest}
+                        loading={query.isFetching}
+                        blank={blank}
+                        rankRequest={rankRequest}
+                    />
                 }
                 ListEmptyComponent={
                     blank || rankRequest ? (

@@ -2,6 +2,7 @@ import {STRATEGY_NAMES} from '@college-advisor/contract/enums';
 import type {Prediction} from '@college-advisor/contract/prediction';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useAccount} from '../../app/hooks';
 import {useVipAction} from '../../app/use-vip-action';
 import {spacing} from '../../config/theme';
 import {FilterButton} from '../shared/catalogue/FilterChip';
@@ -24,6 +25,7 @@ const orderText = ({sortedBy}: Prediction): string =>
 export const ResultControls = ({prediction}: {prediction?: Prediction}) => {
     const {request, change} = usePlanner();
     const {filters, strategy} = request;
+    const {vip} = useAccount();
     const asVip = useVipAction();
     const [filtering, setFiltering] = useState(false);
     const {program, ...inSheet} = filters;
@@ -45,7 +47,7 @@ export const ResultControls = ({prediction}: {prediction?: Prediction}) => {
                     onPress={() => asVip('筛选推荐结果', () => setFiltering(true))}
                 />
             </View>
-            {prediction?.limited === false && (
+            {vip && (
                 <View style={styles.row}>
                     <SearchBox
                         placeholder="搜院校"

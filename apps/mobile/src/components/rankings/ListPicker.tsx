@@ -1,5 +1,4 @@
 import type {RankingEdition, RankingList} from '@college-advisor/contract/rankings';
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useRankingListsQuery} from '../../api/ratings';
@@ -11,6 +10,7 @@ import {ListRow} from '../shared/ListRow';
 import {QueryState} from '../shared/QueryState';
 import {SearchBox} from '../shared/SearchBox';
 import {Sheet} from '../shared/Sheet';
+import {VirtualList} from '../shared/VirtualList';
 
 interface Props {
     edition: RankingEdition;
@@ -55,12 +55,11 @@ export const ListPicker = ({edition: {source, year, list: current}, onPick, onCl
             )}
             <QueryState query={query}>
                 {({items}) => (
-                    <FlashList
+                    <VirtualList
                         key={keyword}
                         data={search(items, keyword)}
                         keyExtractor={({name}) => name}
                         renderItem={renderList}
-                        keyboardShouldPersistTaps="handled"
                         ListEmptyComponent={
                             <EmptyState
                                 title="这一版没有这个名称"

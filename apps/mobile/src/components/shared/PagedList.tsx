@@ -1,5 +1,4 @@
 import type {List} from '@college-advisor/contract/inputs';
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {toApiError} from '../../api/errors';
@@ -13,6 +12,7 @@ import type {QueryResult} from './QueryState';
 import {Skeleton} from './Skeleton';
 import {Text} from './Text';
 import {usePullToRefresh} from './use-pull-to-refresh';
+import {VirtualList} from './VirtualList';
 
 /** The result of an infinite query whose pages are lists. */
 interface PagedQuery<Item> extends QueryResult<{pages: List<Item>[]}> {
@@ -64,7 +64,7 @@ export const PagedList = <Item,>({query, renderItem, keyOf, header, empty}: Prop
     );
 
     return (
-        <FlashList
+        <VirtualList
             {...refresh}
             data={items}
             keyExtractor={keyOf}
@@ -73,8 +73,6 @@ export const PagedList = <Item,>({query, renderItem, keyOf, header, empty}: Prop
                     {renderItem(item, index)}
                 </CardSlice>
             )}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{disabled: true}}
             onEndReachedThreshold={1.5}
             onEndReached={() => query.hasNextPage && !isFetching && !error && query.fetchNextPage()}
             ListHeaderComponent={

@@ -6,13 +6,9 @@ export const usePullToRefresh = (reload: (() => unknown) | undefined) => {
     return (
         reload && {
             refreshing,
-            onRefresh: async () => {
+            onRefresh: () => {
                 setRefreshing(true);
-                try {
-                    await reload();
-                } finally {
-                    setRefreshing(false);
-                }
+                return Promise.resolve(reload()).finally(() => setRefreshing(false));
             },
         }
     );

@@ -1,10 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {colors, radii, spacing} from '../../../config/theme';
 import {EmptyState} from '../../shared/EmptyState';
 import {Text} from '../../shared/Text';
 import {Touchable} from '../../shared/Touchable';
+import {VirtualList} from '../../shared/VirtualList';
 import {TabPage, type TabProps} from './TabPage';
 
 const Photo = ({uri, label}: {uri: string; label: string}) => {
@@ -32,7 +32,7 @@ const Photo = ({uri, label}: {uri: string; label: string}) => {
 
 export const PhotosTab = ({institution: {name, photos}}: TabProps) =>
     photos.length > 0 ? (
-        <FlashList
+        <VirtualList
             tabIndex={0}
             data={photos}
             renderItem={({item, index}) => (

@@ -1,12 +1,12 @@
 import type {Chance} from '@college-advisor/contract/chance';
 import {BATCH_NAMES} from '@college-advisor/contract/enums';
 import type {Analysis} from '@college-advisor/contract/prediction';
-import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../../config/theme';
 import {CardSlice} from '../CardSlice';
 import {EmptyState} from '../EmptyState';
 import {Text} from '../Text';
+import {VirtualList} from '../VirtualList';
 import {ChanceRow} from './ChanceRow';
 import {CutOffChart} from './CutOffChart';
 import {Explanations, Warnings} from './NoticeList';
@@ -59,11 +59,10 @@ export const AnalysisReport = ({analysis}: {analysis: Analysis}) => {
     ];
 
     return (
-        <FlashList
+        <VirtualList
             data={items}
             keyExtractor={item => item.key}
             getItemType={item => item.kind}
-            maintainVisibleContentPosition={{disabled: true}}
             ListHeaderComponent={<Overview analysis={analysis} />}
             renderItem={({item}) =>
                 item.kind === 'heading' ? (

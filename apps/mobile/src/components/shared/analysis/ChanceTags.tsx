@@ -32,7 +32,7 @@ export const ChanceTags = ({chance, badges = []}: {chance: Chance; badges?: read
     return (
         <BadgeTags badges={badges} max={BADGES_SHOWN}>
             {tags.length > 0 &&
-                tags.map(({text, tone}) => <Tag key={text} label={text} tone={tone} />)}
+                tags.map(({text, tone}, place) => <Tag key={place} label={text} tone={tone} />)}
         </BadgeTags>
     );
 };

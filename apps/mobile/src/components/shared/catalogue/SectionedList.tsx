@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../../config/theme';
@@ -6,6 +5,7 @@ import {CardSlice} from '../CardSlice';
 import {Footnote} from '../Footnote';
 import {Text} from '../Text';
 import {usePullToRefresh} from '../use-pull-to-refresh';
+import {VirtualList} from '../VirtualList';
 
 export interface Section<Item> {
     title: string;
@@ -58,7 +58,7 @@ export const SectionedList = <Item,>({
         [sections],
     );
     return (
-        <FlashList
+        <VirtualList
             {...refresh}
             tabIndex={0}
             data={rows}
@@ -71,8 +71,6 @@ export const SectionedList = <Item,>({
                     <CardSlice last={row.last}>{renderItem(row.item, row.last)}</CardSlice>
                 )
             }
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{disabled: true}}
             ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
             ListEmptyComponent={empty}
             contentContainerStyle={styles.content}
