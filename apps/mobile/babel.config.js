@@ -1,5 +1,9 @@
 module.exports = {
     presets: ['module:@react-native/babel-preset'],
-    // zod needs the first plugin; the worklets plugin has to come last.
-    plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+    // The compiler has to come first and the worklets plugin last. zod needs the one between.
+    plugins: [
+        'babel-plugin-react-compiler',
+        '@babel/plugin-transform-export-namespace-from',
+        'react-native-worklets/plugin',
+    ],
 };

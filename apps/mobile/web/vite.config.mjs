@@ -2,6 +2,7 @@ import {fileURLToPath} from 'node:url';
 import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
 import {defineConfig} from 'vite';
+import {compression} from 'vite-plugin-compression2';
 
 const here = path => fileURLToPath(new URL(path, import.meta.url));
 
@@ -9,12 +10,12 @@ const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 // Some React Native libraries ship JSX in .js files.
 const moduleTypes = {'.js': 'jsx'};
 
-/** Without this transform, animations silently never run in a production build. */
-const worklets = {
-    name: 'worklets',
+/** As on the phones. Without worklets, animations silently never run in a production build. */
+const babel = {
+    name: 'babel',
     enforce: 'pre',
     transform: {
-        filter: {id: /apps\/mobile\/src\/.*\.tsx?$/, code: 'react-native-reanimated'},
+        filter: {id: /apps\/mobile\/src\/.*\.tsx?$/},
         handler: (code, filename) =>
             transformAsync(code, {
                 filename,
@@ -22,15 +23,27 @@ const worklets = {
                 configFile: false,
                 sourceMaps: true,
                 parserOpts: {plugins: ['typescript', 'jsx']},
-                plugins: ['react-native-worklets/plugin'],
+                plugins: ['babel-plugin-react-compiler', 'react-native-worklets/plugin'],
             }).then(({code: output, map}) => ({code: output, map})),
     },
 };
 
+/** The largest libraries get files of their own, which a browser parses side by side. */
+const groups = [
+    'react-dom',
+    'react-native-web',
+    'react-native-reanimated',
+    'react-native-gesture-handler',
+    'zod',
+].map(name => ({
+    name,
+    test: new RegExp(`node_modules/${name}/`),
+}));
+
 export default defineConfig(({mode}) => ({
     root: here('.'),
     base: '/app/',
-    plugins: [worklets, react()],
+    plugins: [babel, react(), compression()],
     define: {__DEV__: mode !== 'production', global: 'globalThis'},
     resolve: {
         extensions,
@@ -40,7 +53,11 @@ export default defineConfig(({mode}) => ({
     build: {
         outDir: here('../../../dist/web'),
         emptyOutDir: true,
-        chunkSizeWarningLimit: 2000,
-        rolldownOptions: {moduleTypes},
+        chunkSizeWarningLimit: 1000,
+        rolldownOptions: {
+            moduleTypes,
+            checks: {bundlerTimings: false},
+            output: {codeSplitting: {groups}},
+        },
     },
 }));
