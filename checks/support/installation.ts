@@ -24,7 +24,15 @@ export const installation = (
     command = [process.execPath, resolve('dist/college-advisor.js')],
 ) => {
     const [program = '', ...leading] = command;
-    const env = {...process.env, HOST: '127.0.0.1', PORT: '0', RATE_LIMIT: '0', ...settings};
+    // A `DATABASE_URL` in the caller's shell must not lead test data into a real database.
+    const env = {
+        ...process.env,
+        DATABASE_URL: '',
+        HOST: '127.0.0.1',
+        PORT: '0',
+        RATE_LIMIT: '0',
+        ...settings,
+    };
 
     const start = (...args: string[]) =>
         promisify(execFile)(program, [...leading, ...args], {env, maxBuffer: 2 ** 26});
