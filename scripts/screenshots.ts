@@ -7,7 +7,7 @@ import {addressOf, type Stop} from '../checks/support/screen-tour';
 
 // Takes the pictures in docs/screenshots, on the starter and its sample figures.
 const dataDir = mkdtempSync(join(tmpdir(), 'college-advisor-screenshots-'));
-const site = await openSite(dataDir);
+const site = await openSite({DATA_DIR: dataDir, DATABASE_URL: ''});
 const student = await site.newStudent({
     rank: 30_000,
     electives: ['physics', 'chemistry', 'biology'],
