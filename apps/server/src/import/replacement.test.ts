@@ -117,9 +117,13 @@ describe('importing again', () => {
         const {load, context} = await startImporter();
         const names = async () =>
             [...(await loadDirectory(context)).values()].map(({summary}) => summary.name);
-        expect(await names()).not.toContain('无名学院');
+        const before = await names();
         await load(lines('无名学院,法学,900'), HENAN);
-        expect(await names()).toContain('无名学院');
+        expect(await names()).toEqual([...before, '无名学院']);
+        const {importId} = await load(lines('佚名学院,法学,950'), HENAN);
+        expect(await names()).toEqual([...before, '无名学院', '佚名学院']);
+        await undoImport(context, importId);
+        expect(await names()).toEqual([...before, '无名学院']);
     });
 
     it('lets imports that run at once both land', async () => {

@@ -1,7 +1,8 @@
 import type {Database} from './database';
 
-export const listInstitutions = (db: Database) =>
-    db.selectFrom('institutions').selectAll().execute();
+/** All of them, or those that imports after the given one wrote. */
+export const listInstitutions = (db: Database, afterImport = -1) =>
+    db.selectFrom('institutions').selectAll().where('importId', '>', afterImport).execute();
 
 export const listInstitutionNames = (db: Database) =>
     db.selectFrom('institutionNames').selectAll().execute();

@@ -2,7 +2,12 @@ import {BADGES, type InstitutionSummary} from '@college-advisor/contract/institu
 import {groupBy} from '@college-advisor/contract/collections';
 import {foldForSearch, regionsOf, type Searchable} from '@college-advisor/core/institution-filter';
 import {listInstitutionNames, listInstitutions, listPrograms} from '../repositories/catalogue';
-import type {InstitutionTable, ProgramTable} from '../repositories/tables/catalogue';
+import type {
+    InstitutionNameTable,
+    InstitutionTable,
+    ProgramTable,
+} from '../repositories/tables/catalogue';
+import {STARTER_IMPORT_ID} from '../repositories/tables/imports';
 import {cachedWithCatalogue, cachedWithInstitutions} from './data-cache';
 import {Refusal} from './refusal';
 
@@ -29,22 +34,36 @@ const summarise = (row: InstitutionTable): InstitutionSummary => {
     return {id, name, province, city, type, level, ownership, badges, regionTags, parentId};
 };
 
-const loadPrograms = cachedWithCatalogue(
-    async ({db}) => new Map((await listPrograms(db)).map(row => [row.code, row])),
-);
+const entryOf = (row: InstitutionTable, names: InstitutionNameTable[] = []) => {
+    const formerNames = names.filter(({kind}) => kind === 'former').map(({name}) => name);
+    const searchText = foldForSearch([row.name, ...formerNames, row.nameEn ?? ''].join('\n'));
+    return [row.id, {row, summary: summarise(row), formerNames, searchText}] as const;
+};
 
-/** Every institution and program, held in memory: there are only a few thousand of each. */
-export const loadCatalogue = cachedWithInstitutions(async (context): Promise<Catalogue> => {
-    const {db} = context;
+const loadWhole = cachedWithCatalogue(async ({db}) => {
     const otherNames = groupBy(await listInstitutionNames(db), name => name.institutionId);
-    const institutions = (await listInstitutions(db)).map(row => {
-        const formerNames = (otherNames.get(row.id) ?? [])
-            .filter(({kind}) => kind === 'former')
-            .map(({name}) => name);
-        const searchText = foldForSearch([row.name, ...formerNames, row.nameEn ?? ''].join('\n'));
-        return [row.id, {row, summary: summarise(row), formerNames, searchText}] as const;
-    });
-    return {institutions: new Map(institutions), programs: await loadPrograms(context)};
+    const rows = await listInstitutions(db);
+    return {
+        institutions: rows.map(row => entryOf(row, otherNames.get(row.id))),
+        lastImportId: rows.reduce(
+            (last, {importId}) => Math.max(last, importId),
+            STARTER_IMPORT_ID,
+        ),
+        programs: new Map((await listPrograms(db)).map(row => [row.code, row])),
+    };
+});
+
+/**
+ * Every institution and program, held in memory: there are only a few thousand of each. Newcomers
+ * change no other row, so only they are read after a province's import.
+ */
+export const loadCatalogue = cachedWithInstitutions(async (context): Promise<Catalogue> => {
+    const {institutions, lastImportId, programs} = await loadWhole(context);
+    const newcomers = await listInstitutions(context.db, lastImportId);
+    return {
+        institutions: new Map([...institutions, ...newcomers.map(row => entryOf(row))]),
+        programs,
+    };
 });
 
 export const requireInstitution = ({institutions}: Catalogue, id: string): CatalogueInstitution => {

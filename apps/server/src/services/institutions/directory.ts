@@ -10,7 +10,7 @@ import {groupBy} from '@college-advisor/contract/collections';
 import {foldForSearch, type Searchable} from '@college-advisor/core/institution-filter';
 import {listDoubleHighGroups, listFirstClassNames} from '../../repositories/institution-facts';
 import {loadCatalogue, textList, type CatalogueInstitution} from '../catalogue';
-import {cachedWithInstitutions} from '../data-cache';
+import {cachedWithCatalogue, cachedWithInstitutions} from '../data-cache';
 import {loadPrestigeOrder} from '../ratings/orders';
 import {byChineseName, sortByProminence} from './prominence';
 import {SHORT_NAMES} from './short-names';
@@ -60,12 +60,11 @@ const traitTextOf = ({summary}: CatalogueInstitution): string =>
         ].join('\n'),
     );
 
-/** Every institution by id, in the default order of lists. */
-export const loadDirectory = cachedWithInstitutions(async context => {
-    const {institutions} = await loadCatalogue(context);
+/** Makes each institution's entry once, so that a few newcomers cost little. */
+const loadEntryMaker = cachedWithCatalogue(async context => {
     const firstClass = groupBy(await listFirstClassNames(context.db), row => row.institutionId);
     const doubleHigh = groupBy(await listDoubleHighGroups(context.db), row => row.institutionId);
-    const entries = [...institutions.values()].map((institution): DirectoryEntry => {
+    const make = (institution: CatalogueInstitution): DirectoryEntry => {
         const {id, name, alumni, doubleHighTier} = institution.row;
         const otherNames = otherNamesOf(institution);
         const groups = doubleHigh.get(id) ?? [];
@@ -82,7 +81,19 @@ export const loadDirectory = cachedWithInstitutions(async context => {
             doubleHighTier: doubleHighTier ?? groups[0]?.tier ?? null,
             doubleHighGroups: groups.map(row => row.programGroup).sort(byChineseName),
         };
-    });
+    };
+    const made = new WeakMap<CatalogueInstitution, DirectoryEntry>();
+    return (institution: CatalogueInstitution) => {
+        const entry = made.get(institution) ?? make(institution);
+        made.set(institution, entry);
+        return entry;
+    };
+});
+
+/** Every institution by id, in the default order of lists. */
+export const loadDirectory = cachedWithInstitutions(async context => {
+    const {institutions} = await loadCatalogue(context);
+    const entries = [...institutions.values()].map(await loadEntryMaker(context));
     const orders = await Promise.all(BATCHES.map(batch => loadPrestigeOrder(context, batch)));
     const sorted = sortByProminence(
         entries,
