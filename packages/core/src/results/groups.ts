@@ -25,34 +25,35 @@ const bounded = (rank: number): number => Math.min(rank, 2 ** 30) | 0;
 /** 1 when the rank is worse than the boundary, else 0: the sign bit of their difference. */
 const passed = (boundary: number, rank: number): number => (boundary - rank) >>> 31;
 
-const groupAmong = (
-    histories: Histories,
-    boundaries: Uint32Array,
-    row: number,
-    rank: number,
-    inTopBand: boolean,
-): number => {
-    // The tier is the number of its six boundaries that the rank has passed. Written out, the sum
-    // has no branch to mispredict; a loop or a search takes half as long again.
+/** The number of a row's six rising boundaries that the rank has passed. */
+const tierAt = (boundaries: Uint32Array, row: number, rank: number): number => {
     const at = row * BOUNDS;
-    const tier =
-        passed(boundaries[at]!, rank) +
+    // Most rows are far from the student, and in the first tier or the last.
+    if (rank <= boundaries[at]!) {
+        return 0;
+    }
+    if (rank > boundaries[at + 5]!) {
+        return 6;
+    }
+    // Written out, the sum has no branch to mispredict.
+    return (
+        1 +
         passed(boundaries[at + 1]!, rank) +
         passed(boundaries[at + 2]!, rank) +
         passed(boundaries[at + 3]!, rank) +
-        passed(boundaries[at + 4]!, rank) +
-        passed(boundaries[at + 5]!, rank);
-    const unrated =
-        histories.averageRank[row] === 0 ||
-        (inTopBand && tier > 0 && cutsInsideBand(histories, row, rank));
-    return unrated ? UNRATED : tier;
+        passed(boundaries[at + 4]!, rank)
+    );
 };
 
 /** The formula's tier, found from the stored boundaries without evaluating it. */
-export const groupAt = (histories: Histories, row: number, {rank, mode, inTopBand}: Position) =>
-    rank === null
-        ? UNRATED
-        : groupAmong(histories, histories.boundaries[mode], row, bounded(rank), inTopBand);
+export const groupAt = (histories: Histories, row: number, {rank, mode, inTopBand}: Position) => {
+    if (rank === null || histories.averageRank[row] === 0) {
+        return UNRATED;
+    }
+    const own = bounded(rank);
+    const tier = tierAt(histories.boundaries[mode], row, own);
+    return inTopBand && tier > 0 && cutsInsideBand(histories, row, own) ? UNRATED : tier;
+};
 
 /**
  * The group at each place of a strategy's order, and each group's total. This one pass over tens of
@@ -62,17 +63,21 @@ export const assignGroups = (
     histories: Histories,
     {places}: Sequence,
     selection: Selection,
-    {rank, mode, inTopBand}: Position,
+    position: Position,
 ) => {
-    const boundaries = histories.boundaries[mode];
-    const own = bounded(rank ?? 0);
+    const {averageRank} = histories;
+    const boundaries = histories.boundaries[position.mode];
+    const own = bounded(position.rank ?? 0);
+    const exactRank = position.rank !== null && !position.inTopBand;
     const groups = new Uint8Array(places.length);
     const totals = new Uint32Array(LEFT_OUT + 1);
     for (let row = 0; row < places.length; row++) {
         let group = LEFT_OUT;
         if (selection[row]) {
             group =
-                rank === null ? UNRATED : groupAmong(histories, boundaries, row, own, inTopBand);
+                exactRank && averageRank[row]
+                    ? tierAt(boundaries, row, own)
+                    : groupAt(histories, row, position);
         }
         groups[places[row]!] = group;
         totals[group]!++;
