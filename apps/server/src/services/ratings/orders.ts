@@ -1,8 +1,9 @@
 import type {Batch} from '@college-advisor/contract/enums';
 import {prestigeEdition, type PrestigeRank} from '@college-advisor/core/ratings/prestige';
-import {listCityRanks, listRanksOfRanking} from '../../repositories/ratings';
+import {listCityRanks} from '../../repositories/ratings';
 import {loadCatalogue} from '../catalogue';
 import {cachedUntilImport, cachedWithCatalogue, EVERY_INSTITUTION} from '../data-cache';
+import {loadEditions} from './editions';
 
 /** One edition of one list. Whatever it does not hold is unranked. */
 export interface Order<Rank> {
@@ -18,7 +19,8 @@ const PRESTIGE_RANKINGS: Record<Batch, string> = {
 
 const loadPrestigeEdition = cachedUntilImport(
     (_name: string) => ['catalogue'],
-    async ({db}, name) => prestigeEdition(await listRanksOfRanking(db, name)),
+    async (context, name) =>
+        prestigeEdition([...(await loadEditions(context, name)).values()].flat()),
 );
 
 /** By institution id. A campus stands with its university, which is ranked as a whole. */

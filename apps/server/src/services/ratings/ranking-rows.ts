@@ -1,24 +1,18 @@
 import type {RankingEdition, RankingRow} from '@college-advisor/contract/rankings';
 import type {TableRow} from '@college-advisor/contract/reach';
-import {groupBy} from '@college-advisor/contract/collections';
 import {changeFinder, regroupedKinds} from '@college-advisor/core/ratings/edition-change';
 import {parseRank, sortByRank} from '@college-advisor/core/ratings/published-rank';
-import {listRanksOfRanking, listRanksOfSubject} from '../../repositories/ratings';
+import {listRanksOfSubject} from '../../repositories/ratings';
 import {loadCatalogue} from '../catalogue';
 import type {Context} from '../context';
 import {cachedUntilImport} from '../data-cache';
+import {loadEditions} from './editions';
 import {otherName} from './grades';
 import {listNotes} from './list-notes';
 import {chooseList, loadRankingIndex, type ChosenList} from './ranking-index';
 import type {Listed} from './table';
 
 type Row = Awaited<ReturnType<typeof listRanksOfSubject>>[number] & {overallRank: number | null};
-
-/** Rankings of whole institutions are small enough to hold, by year; those by subject are not. */
-const loadEditions = cachedUntilImport(
-    (_ranking: string) => ['catalogue'],
-    async ({db}, ranking) => groupBy(await listRanksOfRanking(db, ranking), row => row.year),
-);
 
 /** A list's rows in this edition and in the one a year before. */
 const readRows = async (
