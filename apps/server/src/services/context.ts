@@ -1,5 +1,6 @@
 import {examYearAt} from '@college-advisor/contract/china-time';
 import type {Database} from '../repositories/database';
+import {perObject} from './per-object';
 import type {Settings} from './settings';
 
 export type Clock = () => Date;
@@ -17,12 +18,4 @@ export const examYear = ({settings, now}: Context): number =>
     settings.examYear ?? examYearAt(now());
 
 /** State that is made on first use and lives as long as its context. */
-export const perContext = <State>(create: (context: Context) => State) => {
-    const states = new WeakMap<Context, State>();
-    return (context: Context): State => {
-        if (!states.has(context)) {
-            states.set(context, create(context));
-        }
-        return states.get(context) as State;
-    };
-};
+export const perContext = <State>(create: (context: Context) => State) => perObject(create);

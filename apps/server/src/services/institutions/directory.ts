@@ -12,6 +12,7 @@ import {listDoubleHighGroups, listFirstClassNames} from '../../repositories/inst
 import {loadCatalogue, textList, type CatalogueInstitution} from '../catalogue';
 import {cachedWithCatalogue, cachedWithInstitutions} from '../data-cache';
 import {loadPrestigeOrder} from '../ratings/orders';
+import {perObject} from '../per-object';
 import {byChineseName, sortByProminence} from './prominence';
 import {SHORT_NAMES} from './short-names';
 import {isUnverified} from './unverified';
@@ -64,7 +65,7 @@ const traitTextOf = ({summary}: CatalogueInstitution): string =>
 const loadEntryMaker = cachedWithCatalogue(async context => {
     const firstClass = groupBy(await listFirstClassNames(context.db), row => row.institutionId);
     const doubleHigh = groupBy(await listDoubleHighGroups(context.db), row => row.institutionId);
-    const make = (institution: CatalogueInstitution): DirectoryEntry => {
+    return perObject((institution: CatalogueInstitution): DirectoryEntry => {
         const {id, name, alumni, doubleHighTier} = institution.row;
         const otherNames = otherNamesOf(institution);
         const groups = doubleHigh.get(id) ?? [];
@@ -81,13 +82,7 @@ const loadEntryMaker = cachedWithCatalogue(async context => {
             doubleHighTier: doubleHighTier ?? groups[0]?.tier ?? null,
             doubleHighGroups: groups.map(row => row.programGroup).sort(byChineseName),
         };
-    };
-    const made = new WeakMap<CatalogueInstitution, DirectoryEntry>();
-    return (institution: CatalogueInstitution) => {
-        const entry = made.get(institution) ?? make(institution);
-        made.set(institution, entry);
-        return entry;
-    };
+    });
 });
 
 /** Every institution by id, in the default order of lists. */

@@ -7,12 +7,10 @@ import {loadCatalogue} from '../catalogue';
 import type {Context} from '../context';
 import {institutionTrend} from '../figures/score-trend';
 import {loadMarket, type OpenMarket} from '../prediction/markets';
+import {perObject} from '../per-object';
 
-const linesByMarket = new WeakMap<OpenMarket, Map<string, LatestLine | null>>();
-
-const linesOf = (open: OpenMarket) => {
-    const known = linesByMarket.get(open) ?? new Map<string, LatestLine | null>();
-    linesByMarket.set(open, known);
+const linesOf = perObject((open: OpenMarket) => {
+    const known = new Map<string, LatestLine | null>();
     return (id: string): LatestLine | null => {
         if (!known.has(id)) {
             const {years, derived} = institutionTrend(open, id);
@@ -21,7 +19,7 @@ const linesOf = (open: OpenMarket) => {
         }
         return known.get(id) ?? null;
     };
-};
+});
 
 /** The last point of each institution's score chart, in the batch of its own level. */
 export const loadLatestLines = async (context: Context, profile: Profile | null) => {

@@ -1,6 +1,7 @@
 import {BATCH_NAMES, TRACK_NAMES} from '@college-advisor/contract/enums';
 import {YEAR_WEIGHTS} from '@college-advisor/core/prediction/formula';
 import type {Histories} from '@college-advisor/core/prediction/market';
+import {perObject} from '../per-object';
 import {tableOf} from './line-keys';
 import type {Facts, Rule} from './notice-rule';
 import {grouped, yearList} from './wording';
@@ -20,12 +21,12 @@ const institutionsIn = ({rows, origin}: Histories, age: number): number => {
     return count;
 };
 
-const coverages = new WeakMap<Histories, number[]>();
+const coverageOf = perObject((histories: Histories) =>
+    [0, 1].map(age => institutionsIn(histories, age)),
+);
 
 const thinLatestYear = ({histories}: Facts) => {
-    const coverage = coverages.get(histories) ?? [0, 1].map(age => institutionsIn(histories, age));
-    coverages.set(histories, coverage);
-    const [latest = 0, before = 0] = coverage;
+    const [latest = 0, before = 0] = coverageOf(histories);
     return (
         latest < before * THIN_SHARE &&
         `${histories.years[0]} 年的记录不全，只有 ${grouped(latest)} 所院校（${histories.years[1]} 年有 ${grouped(before)} 所）。其余按更早的年份估算，已逐条标出，请核对今年的招生计划。`

@@ -9,6 +9,7 @@ import {
 import type {Catalogue} from '../catalogue';
 import type {Context} from '../context';
 import {loadCityOrder, loadPrestigeOrder, type Order} from '../ratings/orders';
+import {perObject} from '../per-object';
 import {grouped} from './wording';
 
 interface SortKey {
@@ -54,17 +55,15 @@ const loadLists = async (context: Context, {institutions}: Catalogue, batch: Bat
     return lists;
 };
 
-const byAverageRank = (histories: Histories): RowOrder => ({
+/** It depends on nothing but its table, so it outlasts a change to the catalogue. */
+const byAverageRank = perObject((histories: Histories): RowOrder => ({
     sortedBy: '往年录取平均位次',
     ...balancedOrder(histories),
     keyAt: row => {
         const value = histories.averageRank[row];
         return value ? {value, text: `平均位次 ${grouped(value)}`} : undefined;
     },
-});
-
-/** These depend on nothing but their table, so they outlast a change to the catalogue. */
-const balancedOrders = new WeakMap<Histories, RowOrder>();
+}));
 
 const byList = (histories: Histories, balanced: RowOrder, list: RankedList): RowOrder => ({
     sortedBy: list.title,
@@ -81,8 +80,7 @@ export const loadOrdering = async (
     const lists = await loadLists(context, catalogue, batch);
     const known = new Map<Histories, Partial<Record<Strategy, RowOrder>>>();
     return (histories, strategy) => {
-        const balanced = balancedOrders.get(histories) ?? byAverageRank(histories);
-        balancedOrders.set(histories, balanced);
+        const balanced = byAverageRank(histories);
         if (strategy === 'balanced') {
             return balanced;
         }

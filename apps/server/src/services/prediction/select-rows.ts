@@ -9,6 +9,7 @@ import {memoise} from '@college-advisor/core/names/memoise';
 import {rowsOf} from '@college-advisor/core/prediction/histories';
 import type {Histories} from '@college-advisor/core/prediction/market';
 import {keepWhere, selectAll, type Selection} from '@college-advisor/core/results/selection';
+import {perObject} from '../per-object';
 import type {Applicant} from './chances';
 import {admits} from './electives';
 import {tableOf} from './line-keys';
@@ -24,14 +25,8 @@ const ofTypes = (table: Histories, special: readonly AdmissionType[]): Selection
     return selection;
 };
 
-const ordinarySelections = new WeakMap<Histories, Selection>();
-
 /** Nearly every request starts from these rows, so they are found once and copied. */
-const ordinaryRows = (table: Histories): Selection => {
-    const selection = ordinarySelections.get(table) ?? ofTypes(table, []);
-    ordinarySelections.set(table, selection);
-    return selection.slice();
-};
+const ordinaryRows = perObject((table: Histories) => ofTypes(table, []));
 
 export const isSet = (filter: string | unknown[] | undefined): boolean => Boolean(filter?.length);
 
@@ -45,7 +40,7 @@ export const selectRows = (
     const {admissionTypes = [], stage, program, ...ofInstitutions} = filters;
     const table = tableOf(open, view);
     const selection =
-        admissionTypes.length > 0 ? ofTypes(table, admissionTypes) : ordinaryRows(table);
+        admissionTypes.length > 0 ? ofTypes(table, admissionTypes) : ordinaryRows(table).slice();
     if (view === 'institutions' && !admissionTypes.includes('other')) {
         keepWhere(selection, table, 'label', label => !PART_OF_INSTITUTION.test(label ?? ''));
     }
