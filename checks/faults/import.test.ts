@@ -1,4 +1,4 @@
-import {statSync, writeFileSync} from 'node:fs';
+import {renameSync, rmSync, statSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
@@ -26,7 +26,7 @@ const withOldVersion = async () => {
         return join(folder, `${rank}.csv`);
     };
     await advisor.run('import', version(1), ...FLAGS);
-    const file = join(folder, 'college-advisor.sqlite');
+    const file = join(folder, 'college-advisor.imported.sqlite');
     const query = sql => {
         const db = new Sqlite(file);
         const rows = db.prepare(sql).raw().all();
@@ -34,25 +34,41 @@ const withOldVersion = async () => {
         return rows;
     };
     const logSize = () => statSync(`${file}-wal`, {throwIfNoEntry: false})?.size ?? 0;
-    return {advisor, next: version(2), query, logSize};
+    return {advisor, folder, next: version(2), query, logSize};
+};
+
+const killWhileWriting = async (running, logSize) => {
+    while (logSize() < 1_000_000 && running.child.exitCode === null) {
+        await sleep(2);
+    }
+    running.child.kill('SIGKILL');
+    await expect(running).rejects.toMatchObject({signal: 'SIGKILL'});
 };
 
 const RANKS = 'select minRank, count(*) from admissionLines group by minRank';
 
 it('keeps the old data whole when an import is killed while it writes', async () => {
     const {advisor, next, query, logSize} = await withOldVersion();
-    const running = advisor.start('import', next, ...FLAGS);
-    while (logSize() < 1_000_000 && running.child.exitCode === null) {
-        await sleep(2);
-    }
-    running.child.kill('SIGKILL');
-    await expect(running).rejects.toMatchObject({signal: 'SIGKILL'});
+    await killWhileWriting(advisor.start('import', next, ...FLAGS), logSize);
 
     expect(query(RANKS)).toEqual([[1, ROWS]]);
     expect(query('select count(*) from imports')).toEqual([[1]]);
     expect(query('pragma integrity_check')).toEqual([['ok']]);
     await advisor.run('import', next, ...FLAGS);
     expect(query(RANKS)).toEqual([[2, ROWS]]);
+});
+
+it('loses nothing when the move into two files is killed', async () => {
+    const {advisor, folder, query, logSize} = await withOldVersion();
+    // A backup is a whole database in one file.
+    await advisor.run('backup', join(folder, 'whole'));
+    rmSync(join(folder, 'college-advisor.imported.sqlite'));
+    renameSync(join(folder, 'whole'), join(folder, 'college-advisor.sqlite'));
+    await killWhileWriting(advisor.start('imports'), logSize);
+
+    await Promise.all([advisor.run('imports'), advisor.run('status')]);
+    expect(query(RANKS)).toEqual([[1, ROWS]]);
+    expect(query('pragma integrity_check')).toEqual([['ok']]);
 });
 
 it("keeps a server's sign-ins and saves working through an import, a backup and an undo", async () => {

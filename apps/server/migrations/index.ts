@@ -8,6 +8,7 @@ import * as favorites from './0006-favorites';
 import * as evaluations from './0007-evaluations';
 import * as assessments from './0008-assessments';
 import * as articles from './0009-articles';
+import * as importedFile from './0010-imported-file';
 
 /** Append only: a released migration is never edited, renamed or removed. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, Migration> = {
     '0007-evaluations': evaluations,
     '0008-assessments': assessments,
     '0009-articles': articles,
+    '0010-imported-file': importedFile,
 };

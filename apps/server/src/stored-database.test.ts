@@ -3,28 +3,41 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {gunzipSync} from 'node:zlib';
 import {afterAll, describe, expect, it} from 'vitest';
+import {restore} from './services/snapshots/backup';
 import {startTestServer} from './testing/test-server';
 
 const folder = mkdtempSync(join(tmpdir(), 'college-advisor-'));
-const file = join(folder, 'stored.sqlite');
-writeFileSync(
-    file,
-    gunzipSync(readFileSync(new URL('testing/stored-database-0.1.0.sqlite.gz', import.meta.url))),
-);
+afterAll(() => rmSync(folder, {recursive: true}));
 
-const server = await startTestServer({database: {kind: 'sqlite', file}});
-afterAll(async () => {
-    await server.close();
-    rmSync(folder, {recursive: true});
-});
+const unpack = (fixture, name = fixture) => {
+    const packed = new URL(`testing/stored-database-${fixture}.sqlite.gz`, import.meta.url);
+    writeFileSync(join(folder, `${name}.sqlite`), gunzipSync(readFileSync(packed)));
+    return join(folder, `${name}.sqlite`);
+};
+const serve = file => startTestServer({database: {kind: 'sqlite', file}});
 
-const deviceSecret = 'the-secret-of-the-stored-account';
-const user = server.callerWith(
-    (await server.callerWith().post('/auth/anonymous', {deviceSecret})).body.token,
-);
-const read = async path => (await user.get(path)).body;
+const STORED = {
+    'a database stored by version 0.1.0': () => serve(unpack('0.1.0')),
+    'a backup written by version 0.1.0': async () => {
+        const server = await startTestServer();
+        await restore(server.context, unpack('0.1.0', 'backup'), join(folder, 'replaced'));
+        return server;
+    },
+    'a database stored in two files': () => {
+        unpack('two-files.imported');
+        return serve(unpack('two-files'));
+    },
+};
 
-describe('a database stored by version 0.1.0', () => {
+describe.each(Object.entries(STORED))('%s', async (_name, start) => {
+    const server = await start();
+    afterAll(server.close);
+    const deviceSecret = 'the-secret-of-the-stored-account';
+    const user = server.callerWith(
+        (await server.callerWith().post('/auth/anonymous', {deviceSecret})).body.token,
+    );
+    const read = async path => (await user.get(path)).body;
+
     it('keeps the account, its VIP, family and referrer codes', async () => {
         expect(await read('/account')).toMatchObject({
             level: 'referrer',

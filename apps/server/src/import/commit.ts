@@ -3,6 +3,7 @@ import type {Database} from '../repositories/database';
 import {advanceRevision} from '../repositories/imports/history';
 import {changeOfferings} from '../repositories/imports/offerings';
 import {Stage} from '../repositories/imports/stage';
+import {withoutAccountsLock} from '../repositories/sqlite/dialect';
 import {stageOfferings, type LineChange} from './offerings';
 import {Problem} from './problem';
 
@@ -46,7 +47,7 @@ export const commitChange = async (
     const stage = await Stage.open(db, 'offerings');
     try {
         const offerings = lines && (await stageOfferings(db, stage, lines));
-        await db.transaction().execute(async trx => {
+        await withoutAccountsLock(db).execute(async trx => {
             if (!(await advanceRevision(trx, revision))) {
                 throw new Overtaken();
             }

@@ -12,7 +12,7 @@ import {Notes} from './notes';
 import type {ImportOptions} from './options';
 import {planImport, type Counts} from './plan';
 import {readFile, type OpenFile, type UnmatchedName} from './read-file';
-import {prepareWrites} from './write-plan';
+import {writePlan} from './write-plan';
 
 export interface FileReport {
     path: string;
@@ -52,7 +52,6 @@ const importOnce = async (
         const id = ((await listImports(db)).at(-1)?.id ?? 0) + 1;
         const commits = !options.dryRun && plan.scopes.size > 0;
         if (commits) {
-            const writeTables = await prepareWrites(context, plan);
             await commitChange(db, {...plan, revision}, async trx => {
                 await recordImport(trx, {
                     id,
@@ -63,7 +62,7 @@ const importOnce = async (
                     rowCount: rowsRead,
                     undoneAt: null,
                 });
-                await writeTables(trx, id);
+                await writePlan(trx, plan, id);
             });
         }
         if (commits && settings.database.kind === 'postgres') {

@@ -4,17 +4,24 @@ import Sqlite from 'better-sqlite3';
 import {Kysely, PostgresDialect} from 'kysely';
 import pg from 'pg';
 import type {Database, Tables} from './database';
-import {PatientSqliteDialect} from './sqlite-dialect';
+import {PatientSqliteDialect} from './sqlite/dialect';
 
 export type DatabaseLocation =
     {kind: 'sqlite'; file: string} | {kind: 'postgres'; url: string} | {kind: 'memory'};
 
-const openSqlite = (file: string): Sqlite.Database => {
+/** Where the imported tables of a SQLite database are kept. */
+export const importedFileOf = (file: string): string =>
+    file.replace(/(\.sqlite)?$/u, '.imported.sqlite');
+
+const openSqlite = (file: string, importedFile: string): Database => {
     const sqlite = new Sqlite(file);
-    sqlite.pragma('journal_mode = WAL');
-    sqlite.pragma('synchronous = FULL');
+    sqlite.prepare('attach ? as imported').run(importedFile);
+    for (const name of ['main', 'imported']) {
+        sqlite.pragma(`${name}.journal_mode = WAL`);
+        sqlite.pragma(`${name}.synchronous = FULL`);
+    }
     sqlite.pragma('foreign_keys = ON');
-    return sqlite;
+    return new Kysely<Tables>({dialect: new PatientSqliteDialect(sqlite)});
 };
 
 const openPool = (connectionString: string): pg.Pool => {
@@ -34,9 +41,9 @@ export const connect = (location: DatabaseLocation): Database => {
     if (location.kind === 'postgres') {
         return new Kysely<Tables>({dialect: new PostgresDialect({pool: openPool(location.url)})});
     }
-    if (location.kind === 'sqlite') {
-        mkdirSync(dirname(location.file), {recursive: true});
+    if (location.kind === 'memory') {
+        return openSqlite(':memory:', ':memory:');
     }
-    const database = openSqlite(location.kind === 'sqlite' ? location.file : ':memory:');
-    return new Kysely<Tables>({dialect: new PatientSqliteDialect(database)});
+    mkdirSync(dirname(location.file), {recursive: true});
+    return openSqlite(location.file, importedFileOf(location.file));
 };

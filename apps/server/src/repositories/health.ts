@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import type {Database} from './database';
-import {isSqliteBusy} from './sqlite-dialect';
+import {isSqliteBusy} from './sqlite/dialect';
 
 /** Socket errors, and PostgreSQL's classes for a lost connection (08) and a shutdown (57P). */
 const OUTAGE_CODE = /^(ECONN\w+|EPIPE|ETIMEDOUT|08\w{3}|57P\d\d|53300)$/;

@@ -13,21 +13,38 @@ const appliedMigrations = async (db: Database): Promise<string[]> => {
     return rows.map(({name}) => name);
 };
 
-/** Brings a database up to date. One that is current, or newer than this code, is not written. */
-export const migrate = async (db: Database): Promise<void> => {
-    const applied = await appliedMigrations(db);
-    const unknown = applied.filter(name => !(name in MIGRATIONS));
+export const refuseNewer = async (db: Database): Promise<void> => {
+    const unknown = (await appliedMigrations(db)).filter(name => !(name in MIGRATIONS));
     if (unknown.length > 0) {
         throw new Error(
             `This database was written by a newer version (migration ${unknown.join(', ')}). ` +
                 'Nothing was changed. Upgrade college-advisor to open it.',
         );
     }
-    if (applied.length < Object.keys(MIGRATIONS).length) {
-        const provider = {getMigrations: async () => MIGRATIONS};
-        const {error} = await new Migrator({db, provider}).migrateToLatest();
-        if (error) {
-            throw error;
-        }
+};
+
+/**
+ * Brings a database up to date. One that is current, or newer than this code, is not written.
+ * `prepare` runs before each migration, in its transaction.
+ */
+export const migrate = async (
+    db: Database,
+    prepare?: (trx: Database) => Promise<void>,
+): Promise<void> => {
+    await refuseNewer(db);
+    if ((await appliedMigrations(db)).length === Object.keys(MIGRATIONS).length) {
+        return;
+    }
+    const migrations = Object.entries(MIGRATIONS).map(([name, migration]) => {
+        const up = async (trx: Database) => {
+            await prepare?.(trx);
+            await migration.up(trx);
+        };
+        return [name, {up}] as const;
+    });
+    const provider = {getMigrations: async () => Object.fromEntries(migrations)};
+    const {error} = await new Migrator({db, provider}).migrateToLatest();
+    if (error) {
+        throw error;
     }
 };

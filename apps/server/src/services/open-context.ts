@@ -1,5 +1,5 @@
 import {connect} from '../repositories/connect';
-import {migrate} from '../repositories/migrate';
+import {prepareDatabase} from '../repositories/prepare-database';
 import type {Clock, Context} from './context';
 import type {Settings} from './settings';
 import {installStarterArticles} from './articles/starter-articles';
@@ -17,7 +17,7 @@ export const openContext = async (
 ): Promise<Context> => {
     const context: Context = {db: connect(settings.database), settings, now, cleanups: []};
     try {
-        await migrate(context.db);
+        await prepareDatabase(context.db, settings.database);
         await installStarter(context);
         await installStarterArticles(context);
     } catch (error) {
@@ -25,4 +25,17 @@ export const openContext = async (
         throw error;
     }
     return context;
+};
+
+/** Opens a database for the length of `work`. */
+export const usingContext = async <Result>(
+    settings: Settings,
+    work: (context: Context) => Promise<Result>,
+): Promise<Result> => {
+    const context = await openContext(settings);
+    try {
+        return await work(context);
+    } finally {
+        await closeContext(context);
+    }
 };

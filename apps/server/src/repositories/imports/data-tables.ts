@@ -1,4 +1,4 @@
-import type {Kysely} from 'kysely';
+import {sql, type Kysely} from 'kysely';
 import type {Database, Tables} from '../database';
 
 interface Identity<Column> {
@@ -52,7 +52,8 @@ export const anyTable = (db: Database) => db as unknown as Kysely<Record<string,
 
 /** A table's columns without `importId`, as the migrations left them. */
 export const dataColumns = async (db: Database, table: keyof Tables): Promise<string[]> => {
-    const tables = await db.introspection.getTables();
-    const {columns = []} = tables.find(({name}) => name === table) ?? {};
-    return columns.map(({name}) => name).filter(name => name !== 'importId');
+    // Kysely's introspection sees only the main SQLite file; a row of nulls names them anywhere.
+    const {rows} = await sql<LooseRow>`select ${sql.id(table)}.*
+        from (select 1) as one left join ${sql.id(table)} on 1 = 0`.execute(db);
+    return Object.keys(rows[0]!).filter(name => name !== 'importId');
 };

@@ -7,13 +7,6 @@ export type Engine = 'sqlite' | 'postgres';
 
 const PAGE_ROWS = 1000;
 
-/** In the order that they were created, so that a table comes after those that it refers to. */
-export const listSqliteTables = async (db: Database): Promise<string[]> => {
-    const {rows} = await sql<{name: string}>`
-        select name from sqlite_master where type = 'table' order by rowid`.execute(db);
-    return rows.map(({name}) => name).filter(name => !/^(sqlite|kysely)_/u.test(name));
-};
-
 async function* sqlitePages(trx: Database, table: string) {
     for (let last = 0; ;) {
         const {rows} = await sql<LooseRow>`select rowid as "copy place", *

@@ -1,15 +1,26 @@
-import {setTimeout as sleep} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {sql} from 'kysely';
 import type {Database} from '../database';
+import {withoutAccountsLock} from '../sqlite/dialect';
+import {cloneTables, tablesIn} from '../sqlite/tables';
 
-const LOCK_ATTEMPTS = 600;
-const RETRY_MS = 50;
-const EVERY_PAGE = 2 ** 31 - 1;
+const withBackup = async (db: Database, file: string, work: () => Promise<void>) => {
+    await sql`attach ${file} as backup`.execute(db);
+    try {
+        await work();
+    } finally {
+        await sql`detach backup`.execute(db);
+    }
+};
 
-/** One consistent, compact file. Other connections go on reading and writing meanwhile. */
+/** One compact file of the two. Other connections go on reading and writing meanwhile. */
 export const writeSqliteCopy = async (db: Database, file: string): Promise<void> => {
     await sql`vacuum into ${file}`.execute(db);
+    await withBackup(db, file, () =>
+        withoutAccountsLock(db).execute(async trx =>
+            cloneTables(trx, {from: 'imported', to: 'backup'}, await tablesIn(trx, 'imported')),
+        ),
+    );
 };
 
 /** Whether a file is a whole database of this program's. */
@@ -28,20 +39,15 @@ export const isSoundDatabase = (file: string): boolean => {
     }
 };
 
-/** Replaces a database page by page in one transaction, so that it can be open in a server. */
-export const overwriteSqlite = async (sourceFile: string, targetFile: string): Promise<void> => {
-    const source = new Sqlite(sourceFile, {fileMustExist: true});
-    try {
-        for (let attempt = 0; attempt < LOCK_ATTEMPTS; attempt++) {
-            // When the target is locked at the start, the driver reports success with no pages.
-            const {totalPages} = await source.backup(targetFile, {progress: () => EVERY_PAGE});
-            if (totalPages > 0) {
-                return;
+/** Replaces every table with that of a copy at today's schema, while servers keep running. */
+export const overwriteSqlite = async (db: Database, file: string): Promise<void> => {
+    // Listed first: a transaction that has read a file cannot wait for an import to release it.
+    const tables = {imported: await tablesIn(db, 'imported'), main: await tablesIn(db, 'main')};
+    await withBackup(db, file, () =>
+        db.transaction().execute(async trx => {
+            for (const to of ['imported', 'main'] as const) {
+                await cloneTables(trx, {from: 'backup', to}, tables[to]);
             }
-            await sleep(RETRY_MS);
-        }
-        throw new Error('The database stayed locked by another writer. Nothing was changed.');
-    } finally {
-        source.close();
-    }
+        }),
+    );
 };

@@ -8,12 +8,13 @@ import {markChanged} from '../../repositories/data-versions';
 import type {Database} from '../../repositories/database';
 import {advanceRevision, readRevision} from '../../repositories/imports/history';
 import {migrate} from '../../repositories/migrate';
-import {copyTables, listSqliteTables} from '../../repositories/snapshots/copy-tables';
+import {copyTables} from '../../repositories/snapshots/copy-tables';
 import {
     isSoundDatabase,
     overwriteSqlite,
     writeSqliteCopy,
 } from '../../repositories/snapshots/sqlite-files';
+import {listSqliteTables} from '../../repositories/sqlite/tables';
 import type {Context} from '../context';
 
 /** A backup holds accounts, so only its owner may read it. */
@@ -28,8 +29,8 @@ const withScratchFile = async (parent: string, work: (file: string) => Promise<v
     }
 };
 
-/** Opens a SQLite file at today's schema for the length of `work`. */
-export const withSqliteFile = async (file: string, work: (db: Database) => Promise<void>) => {
+/** Opens a backup at today's schema for the length of `work`. Its tables stay in the one file. */
+const withBackupFile = async (file: string, work: (db: Database) => Promise<void>) => {
     const db = connect({kind: 'sqlite', file});
     try {
         await migrate(db);
@@ -47,7 +48,7 @@ export const copyFromSqlite = async (source: Database, target: Database): Promis
 };
 
 const copyFromPostgres = (source: Database, file: string) =>
-    withSqliteFile(file, async target => {
+    withBackupFile(file, async target => {
         const tables = await listSqliteTables(target);
         await target
             .transaction()
@@ -76,14 +77,13 @@ export const restore = (context: Context, file: string, keepAs: string): Promise
         if (!isSoundDatabase(scratch)) {
             throw new Error(`${file} is damaged or is not a backup. Nothing was changed.`);
         }
-        const {database} = context.settings;
-        await withSqliteFile(scratch, async source => {
+        await withBackupFile(scratch, async source => {
             // New versions make running servers drop what they hold, and running imports start again.
             await markChanged(source, ['catalogue', ...PROVINCE_CODES]);
             await advanceRevision(source, await readRevision(source));
             await backUp(context, keepAs);
-            await (database.kind === 'sqlite'
-                ? overwriteSqlite(scratch, database.file)
-                : copyFromSqlite(source, context.db));
+            await (context.settings.database.kind === 'postgres'
+                ? copyFromSqlite(source, context.db)
+                : overwriteSqlite(context.db, scratch));
         });
     });

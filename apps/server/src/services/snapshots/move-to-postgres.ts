@@ -3,15 +3,14 @@ import {PROVINCE_CODES} from '@college-advisor/contract/provinces';
 import {markChanged} from '../../repositories/data-versions';
 import {ALWAYS} from '../../repositories/imports/conditions';
 import {countRows} from '../../repositories/imports/replacement';
-import {listSqliteTables} from '../../repositories/snapshots/copy-tables';
+import {listSqliteTables} from '../../repositories/sqlite/tables';
 import type {Context} from '../context';
-import {closeContext, openContext} from '../open-context';
-import {copyFromSqlite, withSqliteFile} from './backup';
+import {usingContext} from '../open-context';
+import {copyFromSqlite} from './backup';
 
 /** The tables that hold more, or less, than a new installation's built-in rows. */
-const usedTables = async ({db, settings}: Context): Promise<string[]> => {
-    const fresh = await openContext({...settings, database: {kind: 'memory'}});
-    try {
+const usedTables = ({db, settings}: Context): Promise<string[]> =>
+    usingContext({...settings, database: {kind: 'memory'}}, async fresh => {
         const used: string[] = [];
         for (const table of await listSqliteTables(fresh.db)) {
             const differs =
@@ -19,10 +18,7 @@ const usedTables = async ({db, settings}: Context): Promise<string[]> => {
             used.push(...(differs ? [table] : []));
         }
         return used;
-    } finally {
-        await closeContext(fresh);
-    }
-};
+    });
 
 /** Copies a whole SQLite installation into the context's unused database, in one transaction. */
 export const moveToPostgres = async (target: Context, sqliteFile: string): Promise<void> => {
@@ -36,6 +32,8 @@ export const moveToPostgres = async (target: Context, sqliteFile: string): Promi
                 'changed. Point DATABASE_URL at an empty database.',
         );
     }
-    await withSqliteFile(sqliteFile, source => copyFromSqlite(source, target.db));
+    await usingContext({...target.settings, database: {kind: 'sqlite', file: sqliteFile}}, source =>
+        copyFromSqlite(source.db, target.db),
+    );
     await markChanged(target.db, ['catalogue', ...PROVINCE_CODES]);
 };

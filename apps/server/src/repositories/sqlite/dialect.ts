@@ -1,7 +1,6 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
-    CompiledQuery,
     SqliteAdapter,
     SqliteDialect,
     SqliteDriver,
@@ -10,6 +9,7 @@ import {
     type SqliteDatabase,
 } from 'kysely';
 import {LRUCache} from 'lru-cache';
+import type {Database} from '../database';
 
 /** Under the app's 15 s timeout, so that the user hears the refusal. */
 const LOCK_WAIT_MS = 12_000;
@@ -18,6 +18,16 @@ const PREPARED_SQL_CHARACTERS = 500_000;
 
 export const isSqliteBusy = (error: unknown): boolean =>
     error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+
+/** `begin immediate` would lock every file. This write of nothing locks the main one alone. */
+const LOCK_ACCOUNTS = 'delete from main.kysely_migration_lock where 0';
+
+/**
+ * A transaction that locks a file only by writing to it, as PostgreSQL's lock rows. To be able to
+ * wait for that lock, it must write to the file before it reads from it.
+ */
+export const withoutAccountsLock = (db: Database) =>
+    db.transaction().setIsolationLevel('read committed');
 
 /** The addon takes three times as long to make an object of a row as JavaScript does. */
 const readObjects = (statement: Sqlite.Statement<unknown[]>, parameters: readonly unknown[]) => {
@@ -55,7 +65,7 @@ const withPreparedStatements = (database: Sqlite.Database): SqliteDatabase => {
 };
 
 /**
- * SQLite's own busy timeout sleeps on the event loop, so one sign-in during an import would stall
+ * SQLite's own busy timeout sleeps on the event loop, so one sign-in during a restore would stall
  * every request. This driver waits with the connection released, and reads go on meanwhile.
  */
 class PatientDriver extends SqliteDriver {
@@ -71,13 +81,19 @@ class PatientDriver extends SqliteDriver {
         };
     }
 
-    /** A writer takes the lock at the start, the only point where it can wait and lose nothing. */
-    override async beginTransaction(
-        connection: DatabaseConnection,
-        settings?: TransactionSettings,
-    ) {
-        const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
-        await connection.executeQuery(CompiledQuery.raw(begin));
+    /** A writer takes the lock at the start, so that what it reads stays true. */
+    override async beginTransaction(_: DatabaseConnection, settings?: TransactionSettings) {
+        const locks =
+            settings?.accessMode !== 'read only' && settings?.isolationLevel !== 'read committed';
+        await this.whenFree(async () => {
+            this.database.exec('begin');
+            try {
+                this.database.exec(locks ? LOCK_ACCOUNTS : '');
+            } catch (error) {
+                this.database.exec('rollback');
+                throw error;
+            }
+        });
     }
 
     private async whenFree<Result>(run: () => Promise<Result>): Promise<Result> {
@@ -86,14 +102,18 @@ class PatientDriver extends SqliteDriver {
             try {
                 return await run();
             } catch (error) {
-                if (!isSqliteBusy(error) || this.database.inTransaction || Date.now() > deadline) {
+                if (!isSqliteBusy(error) || Date.now() > deadline) {
                     throw error;
                 }
-                await super.releaseConnection();
-                await sleep(RETRY_MS);
-                await super.acquireConnection();
+                await (this.database.inTransaction ? sleep(RETRY_MS) : this.giveWay());
             }
         }
+    }
+
+    private async giveWay(): Promise<void> {
+        await super.releaseConnection();
+        await sleep(RETRY_MS);
+        await super.acquireConnection();
     }
 }
 
