@@ -1,7 +1,7 @@
 import {resolve} from 'node:path';
 import type {DataTable} from '../repositories/imports/data-tables';
 import {listImports, readRevision, recordImport} from '../repositories/imports/history';
-import {avoidNestedLoops, refreshStatistics} from '../repositories/imports/replacement';
+import {refreshStatistics} from '../repositories/imports/replacement';
 import type {Context} from '../services/context';
 import {commitChange, retryIfOvertaken} from './commit';
 import {Draft} from './draft';
@@ -41,9 +41,6 @@ const importOnce = async (
     const file = await openFile(path, options);
     const {table} = file.layouts[0]!.kind;
     const filePath = resolve(path);
-    if (settings.database.kind === 'postgres') {
-        await avoidNestedLoops(db);
-    }
     const revision = await readRevision(db);
     const draft = new Draft(db);
     try {

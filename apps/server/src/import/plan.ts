@@ -18,6 +18,7 @@ import {
     compareStaged,
     countRepeated,
     countRows,
+    readyStage,
     scopesOfRows,
 } from '../repositories/imports/replacement';
 import type {Stage} from '../repositories/imports/stage';
@@ -107,12 +108,9 @@ export const planImport = async (
     const plan: Plan = {tables: [], scopes: new Set()};
     for (const table of draft.tables.values()) {
         const {stage, retirements} = table;
-        const {key, slice = [], merged} = identityOf(stage.table);
-        if ((await countRows(db, stage.table, inStagedSlices(stage))) > 0) {
-            await stage.index([...slice, ...key]);
-        }
+        await readyStage(db, stage);
         // Catalogue rows are merged from many files, so no one file's absence removes them.
-        if (stage.table === file.table && !merged) {
+        if (stage.table === file.table && !identityOf(stage.table).merged) {
             const versions = await earlierVersions(db, stage, file.filePath, file.replaces);
             retirements.push(
                 ...(versions.length > 0

@@ -30,11 +30,9 @@ export const sameKey = (table: DataTable, a: string, b: string): Condition => {
     return allOf(...tests);
 };
 
-export const inStagedSlices = ({table, name}: Stage): Condition => {
+export const inStagedSlices = ({table, slices}: Stage): Condition => {
     const {slice} = identityOf(table);
-    return slice
-        ? sql`(${columnList(slice)}) in (select distinct ${columnList(slice)} from ${sql.id(name)})`
-        : ALWAYS;
+    return slice ? sql`(${columnList(slice)}) in (select * from ${sql.id(slices)})` : ALWAYS;
 };
 
 export const hasStagedKey = ({table, name}: Stage): Condition =>

@@ -53,7 +53,7 @@ export const anyTable = (db: Database) => db as unknown as Kysely<Record<string,
 /** A table's columns without `importId`, as the migrations left them. */
 export const dataColumns = async (db: Database, table: keyof Tables): Promise<string[]> => {
     // Kysely's introspection sees only the main SQLite file; a row of nulls names them anywhere.
-    const {rows} = await sql<LooseRow>`select ${sql.id(table)}.*
-        from (select 1) as one left join ${sql.id(table)} on 1 = 0`.execute(db);
+    const {rows} = await sql<LooseRow>`select blank.* from (select 1) as one
+        left join (select * from ${sql.id(table)} limit 0) as blank on 1 = 1`.execute(db);
     return Object.keys(rows[0]!).filter(name => name !== 'importId');
 };

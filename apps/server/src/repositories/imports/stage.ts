@@ -14,6 +14,8 @@ export const columnList = (columns: readonly string[]): RawBuilder<unknown> =>
 export class Stage<Name extends keyof Tables = DataTable> {
     count = 0;
     readonly name: string;
+    /** The table that `listSlices` fills. */
+    readonly slices: string;
     private readonly statements = new Map<string, CompiledQuery>();
 
     private constructor(
@@ -22,6 +24,7 @@ export class Stage<Name extends keyof Tables = DataTable> {
         readonly columns: string[],
     ) {
         this.name = `${table}Staged`;
+        this.slices = `${table}Slices`;
     }
 
     /** `db` must be a single connection. */
@@ -50,6 +53,13 @@ export class Stage<Name extends keyof Tables = DataTable> {
         this.count += rows.length;
     }
 
+    /** Counted beforehand, the few slices lead the planner to their stored rows by index. */
+    async listSlices(columns: readonly string[]): Promise<void> {
+        await sql`create temporary table ${sql.id(this.slices)} as
+            select distinct ${columnList(columns)} from ${sql.id(this.name)}`.execute(this.db);
+        await sql`analyze ${sql.id(this.slices)}`.execute(this.db);
+    }
+
     /** Readies the rows for comparison with the stored ones. */
     async index(columns: readonly string[]): Promise<void> {
         await sql`create index ${sql.id(`${this.name}Key`)}
@@ -58,7 +68,9 @@ export class Stage<Name extends keyof Tables = DataTable> {
     }
 
     async close(): Promise<void> {
-        await sql`drop table ${sql.id(this.name)}`.execute(this.db);
+        for (const name of [this.name, this.slices]) {
+            await sql`drop table if exists ${sql.id(name)}`.execute(this.db);
+        }
     }
 
     /** Building a statement costs more than running it, so each shape is built once. */
