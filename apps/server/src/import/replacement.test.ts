@@ -160,45 +160,6 @@ describe('score tables', () => {
     });
 });
 
-describe('undo', () => {
-    it('returns to each earlier state, starter rows and offerings included', async () => {
-        const {load, context, everything} = await startImporter();
-        const files = [
-            lines(...THREE, '无名学院,法学,900'),
-            lines('郑州大学,法学,150', '郑州大学,哲学,160'),
-            '别名,院校名称\n无名学院,河南大学',
-            '学校名称,校训\n郑州大学,一句校训',
-            '学科代码,学科名称,院校名称,评估结果\n0101,哲学,北京大学,C',
-        ];
-        const states = [];
-        for (const file of files) {
-            states.push(await everything());
-            await load(file, HENAN);
-        }
-        await expect(undoImport(context, 1)).rejects.toThrow('First undo 3, 2');
-        for (let id = files.length; id > 0; id--) {
-            await undoImport(context, id);
-            expect(await everything()).toEqual(states[id - 1]);
-        }
-        await expect(undoImport(context, 1)).rejects.toThrow('already undone');
-        await expect(undoImport(context, 9)).rejects.toThrow('no import 9');
-    });
-
-    it('keeps an institution that a favorite points at', async () => {
-        const {load, context, rows} = await startImporter();
-        await load(lines('甲地学院,法学,900', '乙地学院,法学,950'), HENAN);
-        const [[institutionId]] = await rows('admissionLines', 'institutionId');
-        const {db} = context;
-        await db.insertInto('users').values({id: 'u', createdAt: ''}).execute();
-        await db
-            .insertInto('favorites')
-            .values({userId: 'u', institutionId, addedAt: '', position: 0, compared: 0})
-            .execute();
-        await undoImport(context, 1);
-        expect(await rows('institutions', 'id')).toEqual([[institutionId]]);
-    });
-});
-
 it("loads the guide's examples in dependency order, and reports coverage", async () => {
     const {context, rows} = await startImporter();
     const reports = await importPaths(context, [

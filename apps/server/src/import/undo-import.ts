@@ -9,8 +9,8 @@ import {
 } from '../repositories/imports/data-tables';
 import {listImports, markUndone, readRevision} from '../repositories/imports/history';
 
-import {distinctValues, scopesOfRows} from '../repositories/imports/replacement';
-import {addedBy, replacedBy, revertTable} from '../repositories/imports/undo';
+import {distinctValues, hasRows, scopesOfRows} from '../repositories/imports/replacement';
+import {addedBy, importsInTheWay, replacedBy, revertTable} from '../repositories/imports/undo';
 import type {Context} from '../services/context';
 import {commitChange, retryIfOvertaken} from './commit';
 
@@ -20,20 +20,26 @@ export const importHistory = ({db}: Context) => listImports(db);
 
 /** Undoing a row that a later import has built on would lose track of what came before both. */
 const checkUndoable = async (db: Database, id: number): Promise<void> => {
-    const record = (await listImports(db)).find(row => row.id === id);
+    const imports = await listImports(db);
+    const record = imports.find(row => row.id === id);
     if (!record || record.undoneAt) {
         throw new Problem(record ? `Import ${id} is already undone.` : `There is no import ${id}.`);
     }
+    const standing = imports.filter(row => row.id > id && !row.undoneAt).map(row => row.id);
     const later = new Set<number>();
     for (const table of DATA_TABLES.filter(
         name => name !== 'institutions' || name === record.tableName,
     )) {
         const ids = await distinctValues(db, replacedTable(table), 'replacedBy', addedBy(id));
-        ids.forEach(other => later.add(Number(other)));
+        const putsBack = await hasRows(db, replacedTable(table), replacedBy(id));
+        const inTheWay = putsBack ? await importsInTheWay(db, table, id, standing) : [];
+        [...ids, ...inTheWay].forEach(other => later.add(Number(other)));
     }
     if (later.size > 0) {
         const ids = [...later].sort((a, b) => b - a).join(', ');
-        throw new Problem(`Rows of import ${id} have since been replaced. First undo ${ids}.`);
+        throw new Problem(
+            `Rows that import ${id} added or removed have since been replaced. First undo ${ids}.`,
+        );
     }
 };
 

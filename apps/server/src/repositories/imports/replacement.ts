@@ -11,19 +11,26 @@ export const countRows = async (db: Database, table: string, where: Condition) =
     return rows[0]!.count;
 };
 
-const hasRows = async (db: Database, table: string, where: Condition) =>
+export const hasRows = async (db: Database, table: string, where: Condition) =>
     (await sql`select 1 from ${sql.id(table)} where ${where} limit 1`.execute(db)).rows.length > 0;
+
+/**
+ * The index never begins with the slice: PostgreSQL, which expects a handful of stored rows where
+ * there are 100,000, would merge on it alone and compare every pair of rows in a slice.
+ */
+export const indexByKey = (stage: Stage): Promise<void> => {
+    const {key, slice = []} = identityOf(stage.table);
+    return stage.index([...key.slice(0, 1), ...slice, ...key.slice(1)]);
+};
 
 /** Readies a filled stage for comparison with the stored rows. */
 export const readyStage = async (db: Database, stage: Stage): Promise<void> => {
-    const {key, slice} = identityOf(stage.table);
+    const {slice} = identityOf(stage.table);
     if (slice) {
         await stage.listSlices(slice);
     }
     if (await hasRows(db, stage.table, inStagedSlices(stage))) {
-        // Never the slice first: PostgreSQL, which expects a handful of stored rows where there are
-        // 100,000, would merge on it alone and compare every pair of rows in a slice.
-        await stage.index([key[0]!, ...(slice ?? []), ...key.slice(1)]);
+        await indexByKey(stage);
     }
 };
 

@@ -1,12 +1,40 @@
 import {sql} from 'kysely';
 import type {Database} from '../database';
-import {allOf, anyOf, sameKey, type Condition} from './conditions';
+import {allOf, anyOf, hasStagedKey, isOneOf, sameKey, type Condition} from './conditions';
 import {dataColumns, replacedTable, type DataTable} from './data-tables';
 import {isUnused} from './institution-use';
-import {columnList} from './stage';
+import {indexByKey} from './replacement';
+import {columnList, Stage} from './stage';
 
 export const addedBy = (importId: number): Condition => sql`"importId" = ${importId}`;
 export const replacedBy = (importId: number): Condition => sql`"replacedBy" = ${importId}`;
+
+/**
+ * Those of the `later` imports that have, or had, a row where this one's undo would put one back.
+ * Needs a single connection.
+ */
+export const importsInTheWay = async (
+    db: Database,
+    table: DataTable,
+    importId: number,
+    later: readonly number[],
+): Promise<number[]> => {
+    // Replaced rows have no index on their key, and a staged copy can have one.
+    const stage = await Stage.open(db, table);
+    try {
+        await sql`insert into ${sql.id(stage.name)} select ${columnList(stage.columns)}
+            from ${sql.id(replacedTable(table))} where ${replacedBy(importId)}`.execute(db);
+        await indexByKey(stage);
+        const blockersIn = (source: string) => sql`
+            select "importId" from ${sql.id(source)} as ${sql.id(table)}
+            where ${isOneOf('importId', later)} and ${hasStagedKey(stage)}`;
+        const {rows} = await sql<{importId: number}>`
+            ${blockersIn(table)} union ${blockersIn(replacedTable(table))}`.execute(db);
+        return rows.map(row => row.importId);
+    } finally {
+        await stage.close();
+    }
+};
 
 /** An institution that the import made stays for as long as anything points at it. */
 const goesWith = (table: DataTable, importId: number): Condition => {
@@ -17,7 +45,10 @@ const goesWith = (table: DataTable, importId: number): Condition => {
         : addedBy(importId);
 };
 
-/** Takes an import's rows out and puts back those that it replaced, unless a later one has since. */
+/**
+ * Takes an import's rows out and puts back those that it replaced, unless another import's row has
+ * their key. Rows of one import may share a key, and then belong side by side.
+ */
 export const revertTable = async (
     trx: Database,
     table: DataTable,
@@ -30,9 +61,8 @@ export const revertTable = async (
         where ${where} and ${goesWith(table, importId)}`.execute(trx);
     const restored = await sql`insert into ${live} (${columns})
         select ${columns} from ${twin} where ${replacedBy(importId)} and not exists
-            (select 1 from ${live} where ${sameKey(table, table, replacedTable(table))})`.execute(
-        trx,
-    );
+            (select 1 from ${live} where ${sameKey(table, table, replacedTable(table))}
+                and ${live}."importId" <> ${twin}."importId")`.execute(trx);
     await sql`delete from ${twin} where ${replacedBy(importId)}`.execute(trx);
     return {removed: Number(removed.numAffectedRows), restored: Number(restored.numAffectedRows)};
 };
