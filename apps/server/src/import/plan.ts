@@ -11,7 +11,7 @@ import {
     not,
     type Condition,
 } from '../repositories/imports/conditions';
-import {identityOf, isProvincial, type DataTable} from '../repositories/imports/data-tables';
+import {addsNewcomers, identityOf, type DataTable} from '../repositories/imports/data-tables';
 import {listImports} from '../repositories/imports/history';
 
 import {
@@ -126,7 +126,7 @@ export const planImport = async (
         const {replaced, removed} = change.counts;
         if (
             stage.table === 'institutions' &&
-            isProvincial(file.table) &&
+            addsNewcomers(file.table) &&
             replaced + removed === 0
         ) {
             plan.scopes.add('newcomers');

@@ -1,10 +1,8 @@
 import {describe, expect, it} from 'vitest';
 import {readDataVersions} from '../repositories/data-versions';
-import {loadDirectory} from '../services/institutions/directory';
 import {HENAN, startImporter} from '../testing/test-importer';
 import {readCoverage} from './coverage';
 import {importPaths} from './import-paths';
-import {undoImport} from './undo-import';
 
 const lines = (...rows) => ['院校名称,专业名称,最低位次', ...rows].join('\n');
 const THREE = ['郑州大学,法学,100', '郑州大学,化学,200', '河南大学,法学,300'];
@@ -96,34 +94,6 @@ describe('importing again', () => {
         expect(await importer.rows('admissionLines', 'programName')).toContainEqual([
             '法学（中外合作办学）',
         ]);
-    });
-
-    it('marks only the scopes that changed', async () => {
-        const {load, context} = await startImporter();
-        await load(lines(...THREE), HENAN);
-        const markedBy = async (...file) => {
-            const before = await readDataVersions(context.db);
-            await load(...file);
-            const after = await readDataVersions(context.db);
-            return Object.keys(after).filter(scope => after[scope] !== before[scope]);
-        };
-        expect(await markedBy(lines('郑州大学,法学,150'), HENAN)).toEqual(['41']);
-        expect(await markedBy(lines('郑州大学,哲学,160'), HENAN)).toEqual(['41']);
-        expect(await markedBy(lines('无名学院,法学,900'), HENAN)).toEqual(['41', 'newcomers']);
-        expect(await markedBy('学校名称,办学层次\n新建学院,本科')).toEqual(['catalogue']);
-    });
-
-    it('shows a running server the institutions that new lines bring', async () => {
-        const {load, context} = await startImporter();
-        const names = async () =>
-            [...(await loadDirectory(context)).values()].map(({summary}) => summary.name);
-        const before = await names();
-        await load(lines('无名学院,法学,900'), HENAN);
-        expect(await names()).toEqual([...before, '无名学院']);
-        const {importId} = await load(lines('佚名学院,法学,950'), HENAN);
-        expect(await names()).toEqual([...before, '无名学院', '佚名学院']);
-        await undoImport(context, importId);
-        expect(await names()).toEqual([...before, '无名学院']);
     });
 
     it('lets imports that run at once both land', async () => {

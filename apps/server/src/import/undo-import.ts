@@ -2,6 +2,7 @@ import type {DataScope} from '../repositories/data-versions';
 import type {Database} from '../repositories/database';
 import {allOf, ALWAYS, isOneOf} from '../repositories/imports/conditions';
 import {
+    addsNewcomers,
     DATA_TABLES,
     isProvincial,
     replacedTable,
@@ -11,6 +12,7 @@ import {listImports, markUndone, readRevision} from '../repositories/imports/his
 
 import {distinctValues, hasRows, scopesOfRows} from '../repositories/imports/replacement';
 import {addedBy, importsInTheWay, replacedBy, revertTable} from '../repositories/imports/undo';
+import type {ImportTable} from '../repositories/tables/imports';
 import type {Context} from '../services/context';
 import {commitChange, retryIfOvertaken} from './commit';
 
@@ -19,7 +21,7 @@ import {Problem} from './problem';
 export const importHistory = ({db}: Context) => listImports(db);
 
 /** Undoing a row that a later import has built on would lose track of what came before both. */
-const checkUndoable = async (db: Database, id: number): Promise<void> => {
+const requireUndoable = async (db: Database, id: number): Promise<ImportTable> => {
     const imports = await listImports(db);
     const record = imports.find(row => row.id === id);
     if (!record || record.undoneAt) {
@@ -41,17 +43,20 @@ const checkUndoable = async (db: Database, id: number): Promise<void> => {
             `Rows that import ${id} added or removed have since been replaced. First undo ${ids}.`,
         );
     }
+    return record;
 };
 
-const touchedTables = async (db: Database, id: number) => {
+const touchedTables = async (db: Database, {id, tableName}: ImportTable) => {
     const touched: {table: DataTable; scopes: DataScope[]}[] = [];
     // Institutions go last, when it is known which of them nothing points at any more.
     for (const table of DATA_TABLES.toReversed()) {
-        const scopes = [
-            ...(await scopesOfRows(db, table, table, addedBy(id))),
-            ...(await scopesOfRows(db, table, replacedTable(table), replacedBy(id))),
-        ];
-        touched.push({table, scopes});
+        const going = await scopesOfRows(db, table, table, addedBy(id));
+        const coming = await scopesOfRows(db, table, replacedTable(table), replacedBy(id));
+        const newcomers = table === 'institutions' && addsNewcomers(tableName as DataTable);
+        touched.push({
+            table,
+            scopes: [...(newcomers ? going.map(() => 'newcomers' as const) : going), ...coming],
+        });
     }
     return touched
         .filter(({scopes}) => scopes.length > 0)
@@ -64,8 +69,7 @@ const touchedTables = async (db: Database, id: number) => {
 
 const undoOnce = async ({db, now}: Context, id: number) => {
     const revision = await readRevision(db);
-    await checkUndoable(db, id);
-    const tables = await touchedTables(db, id);
+    const tables = await touchedTables(db, await requireUndoable(db, id));
     const ofLines = tables.find(({table}) => table === 'admissionLines');
     const lines = ofLines && {
         source: replacedTable(ofLines.table),

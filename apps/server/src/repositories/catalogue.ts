@@ -4,6 +4,9 @@ import type {Database} from './database';
 export const listInstitutions = (db: Database, afterImport = -1) =>
     db.selectFrom('institutions').selectAll().where('importId', '>', afterImport).execute();
 
+export const listInstitutionIds = async (db: Database) =>
+    (await db.selectFrom('institutions').select('id').execute()).map(({id}) => id);
+
 export const listInstitutionNames = (db: Database) =>
     db.selectFrom('institutionNames').selectAll().execute();
 

@@ -1,13 +1,16 @@
 import {randomUUID} from 'node:crypto';
-import type {ProvinceCode} from '@college-advisor/contract/provinces';
+import {PROVINCE_CODES} from '@college-advisor/contract/provinces';
 import type {Database} from './database';
 
 /**
- * A province's figures (lines, score tables, batch lines), or everything nationwide. Most of a
- * province's files also name an institution or two that nothing else knows. Those are `newcomers`,
- * kept apart so that grades and rankings need not be read again for them.
+ * Nationwide data changes in three parts, so that a server reads again only the one that did. Most
+ * rankings and provinces' files name an institution or two that nothing else knows: `newcomers`.
  */
-export type DataScope = ProvinceCode | 'catalogue' | 'newcomers';
+export const NATIONWIDE = ['catalogue', 'rankings', 'newcomers'] as const;
+/** A province's scope is its lines, score tables and batch lines. */
+export const EVERY_SCOPE = [...NATIONWIDE, ...PROVINCE_CODES] as const;
+
+export type DataScope = (typeof EVERY_SCOPE)[number];
 export type DataVersions = Partial<Record<DataScope, string>>;
 
 export const readDataVersions = async (db: Database): Promise<DataVersions> => {

@@ -1,7 +1,12 @@
 import {BADGES, type InstitutionSummary} from '@college-advisor/contract/institution-traits';
 import {groupBy} from '@college-advisor/contract/collections';
 import {foldForSearch, regionsOf, type Searchable} from '@college-advisor/core/institution-filter';
-import {listInstitutionNames, listInstitutions, listPrograms} from '../repositories/catalogue';
+import {
+    listInstitutionIds,
+    listInstitutionNames,
+    listInstitutions,
+    listPrograms,
+} from '../repositories/catalogue';
 import type {
     InstitutionNameTable,
     InstitutionTable,
@@ -55,13 +60,15 @@ const loadWhole = cachedWithCatalogue(async ({db}) => {
 
 /**
  * Every institution and program, held in memory: there are only a few thousand of each. Newcomers
- * change no other row, so only they are read after a province's import.
+ * change no other row, so only they are read when some come or go.
  */
 export const loadCatalogue = cachedWithInstitutions(async (context): Promise<Catalogue> => {
     const {institutions, lastImportId, programs} = await loadWhole(context);
     const newcomers = await listInstitutions(context.db, lastImportId);
+    const standing = new Set(await listInstitutionIds(context.db));
+    const staying = institutions.filter(([id]) => standing.has(id));
     return {
-        institutions: new Map([...institutions, ...newcomers.map(row => entryOf(row))]),
+        institutions: new Map([...staying, ...newcomers.map(row => entryOf(row))]),
         programs,
     };
 });

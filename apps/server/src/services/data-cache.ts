@@ -1,4 +1,4 @@
-import {readDataVersions, type DataScope} from '../repositories/data-versions';
+import {NATIONWIDE, readDataVersions, type DataScope} from '../repositories/data-versions';
 import {perContext, type Context} from './context';
 
 /** Requests that arrive together share one read, which starts after all of them arrived. */
@@ -41,12 +41,13 @@ export const cachedUntilImport = <Keys extends (string | number)[], Value>(
     };
 };
 
-/** The common case: one value built from nationwide data. */
+/** The common case: one value built from the catalogue, without rankings or newcomers. */
 export const cachedWithCatalogue = <Value>(build: (context: Context) => Promise<Value>) =>
     cachedUntilImport<[], Value>(() => ['catalogue'], build);
 
-export const EVERY_INSTITUTION = ['catalogue', 'newcomers'] as const;
-
-/** For a value that covers every institution, also those that only a province's figures name. */
+/** For a value that covers every institution, newcomers too, or joins them with the rankings. */
 export const cachedWithInstitutions = <Value>(build: (context: Context) => Promise<Value>) =>
-    cachedUntilImport<[], Value>(() => EVERY_INSTITUTION, build);
+    cachedUntilImport<[], Value>(() => NATIONWIDE, build);
+
+export const cachedWithRankings = <Value>(build: (context: Context) => Promise<Value>) =>
+    cachedUntilImport<[], Value>(() => ['rankings'], build);

@@ -1,8 +1,9 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {PROVINCE_CODES, tracksFor} from '@college-advisor/contract/provinces';
 import {hasAdmissionLines} from '../repositories/catalogue';
+import {EVERY_SCOPE} from '../repositories/data-versions';
 import {examYear, type Context} from './context';
-import {dataVersion, EVERY_INSTITUTION} from './data-cache';
+import {dataVersion} from './data-cache';
 import {loadFilterOptions} from './institutions/filter-options';
 import {loadMarket} from './prediction/markets';
 import {warmRatings} from './ratings/warm-ratings';
@@ -16,7 +17,7 @@ export const warmCatalogue = async (context: Context): Promise<void> => {
 };
 
 const currentState = async (context: Context) =>
-    `${examYear(context)}/${await dataVersion(context, [...PROVINCE_CODES, ...EVERY_INSTITUTION])}`;
+    `${examYear(context)}/${await dataVersion(context, EVERY_SCOPE)}`;
 
 /** Gives way as soon as the data changes again: an import of many files is still under way. */
 const warmMarkets = async (context: Context, state: string, signal: AbortSignal) => {

@@ -1,4 +1,4 @@
-import {markChanged} from '../repositories/data-versions';
+import {markChanged, NATIONWIDE} from '../repositories/data-versions';
 import {insertRows} from '../repositories/insert-rows';
 import type {Context} from '../services/context';
 import {evenTable, writeFigures} from './figures';
@@ -122,6 +122,6 @@ export const writeRatings = async (server: {context: Context}) => {
     await insertRows(db, 'firstClassDisciplines', [
         {...of('甲大学'), discipline, department: '计算机学院'},
     ]);
-    await markChanged(db, ['catalogue']);
+    await markChanged(db, NATIONWIDE);
     return ids;
 };

@@ -40,6 +40,9 @@ export type DataRow<Name extends DataTable> = Omit<Tables[Name], 'importId'>;
 export const DATA_TABLES = Object.keys(IDENTITIES) as DataTable[];
 export const identityOf = (table: DataTable): Identity<string> => IDENTITIES[table];
 export const isProvincial = (table: DataTable) => identityOf(table).slice === PROVINCIAL;
+export const isRanking = (table: DataTable) => identityOf(table).slice?.[0] === 'ranking';
+/** Whether nothing in the catalogue's scope needs the institutions that this table's files add. */
+export const addsNewcomers = (table: DataTable) => isProvincial(table) || isRanking(table);
 export const belongsToInstitution = (table: DataTable) =>
     identityOf(table).key.includes('institutionId');
 

@@ -2,7 +2,14 @@ import {sql} from 'kysely';
 import type {DataScope} from '../data-versions';
 import type {Database} from '../database';
 import {allOf, hasStagedKey, inStagedSlices, matchesStaged, type Condition} from './conditions';
-import {anyTable, identityOf, isProvincial, replacedTable, type DataTable} from './data-tables';
+import {
+    anyTable,
+    identityOf,
+    isProvincial,
+    isRanking,
+    replacedTable,
+    type DataTable,
+} from './data-tables';
 import {columnList, type Stage} from './stage';
 
 export const countRows = async (db: Database, table: string, where: Condition) => {
@@ -84,7 +91,7 @@ export const scopesOfRows = async (
     if (isProvincial(table)) {
         return (await distinctValues(db, source, 'province', where)) as DataScope[];
     }
-    return (await hasRows(db, source, where)) ? ['catalogue'] : [];
+    return (await hasRows(db, source, where)) ? [isRanking(table) ? 'rankings' : 'catalogue'] : [];
 };
 
 /** Moves stored rows to the table's twin. */

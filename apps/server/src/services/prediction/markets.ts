@@ -3,10 +3,11 @@ import {BATCHES, type Batch, type Track} from '@college-advisor/contract/enums';
 import {PROVINCES, TRACK_LINEAGE, type ProvinceCode} from '@college-advisor/contract/provinces';
 import {readBatchLine} from '@college-advisor/core/names/batch';
 import type {Market} from '@college-advisor/core/prediction/market';
+import {NATIONWIDE} from '../../repositories/data-versions';
 import {listBatchLines} from '../../repositories/figures';
 import {loadCatalogue, type Catalogue} from '../catalogue';
 import {examYear, type Context} from '../context';
-import {cachedUntilImport, dataVersion, EVERY_INSTITUTION} from '../data-cache';
+import {cachedUntilImport, dataVersion} from '../data-cache';
 import {figureSource} from '../figure-source';
 import {loadGrades, type Grades} from '../ratings/grades';
 import {builtMarket} from './built-markets';
@@ -33,7 +34,7 @@ export interface OpenMarket {
 const cachedMarket = cachedUntilImport(
     (province: ProvinceCode, _track: Track, _year: number, _figures: 'sample' | 'real') => [
         province,
-        ...EVERY_INSTITUTION,
+        ...NATIONWIDE,
     ],
     async (context, province, track) => {
         const version = await dataVersion(context, [province, 'catalogue']);
@@ -62,7 +63,7 @@ const cachedMarket = cachedUntilImport(
     },
 );
 
-/** Opened on first use, and again after each import that touches the province or the catalogue. */
+/** Opened on first use, and again after each change to the province's or the nationwide data. */
 export const loadMarket = async (
     context: Context,
     {province, track}: {province: ProvinceCode; track: Track},

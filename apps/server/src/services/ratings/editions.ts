@@ -4,6 +4,6 @@ import {cachedUntilImport} from '../data-cache';
 
 /** Rankings of whole institutions are small enough to hold, by year; those by subject are not. */
 export const loadEditions = cachedUntilImport(
-    (_ranking: string) => ['catalogue'],
+    (_ranking: string) => ['rankings'],
     async ({db}, ranking) => groupBy(await listRanksOfRanking(db, ranking), row => row.year),
 );

@@ -1,8 +1,9 @@
 import type {Batch} from '@college-advisor/contract/enums';
 import {prestigeEdition, type PrestigeRank} from '@college-advisor/core/ratings/prestige';
+import {NATIONWIDE} from '../../repositories/data-versions';
 import {listCityRanks} from '../../repositories/ratings';
 import {loadCatalogue} from '../catalogue';
-import {cachedUntilImport, cachedWithCatalogue, EVERY_INSTITUTION} from '../data-cache';
+import {cachedUntilImport, cachedWithRankings} from '../data-cache';
 import {loadEditions} from './editions';
 
 /** One edition of one list. Whatever it does not hold is unranked. */
@@ -18,14 +19,14 @@ const PRESTIGE_RANKINGS: Record<Batch, string> = {
 };
 
 const loadPrestigeEdition = cachedUntilImport(
-    (_name: string) => ['catalogue'],
+    (_name: string) => ['rankings'],
     async (context, name) =>
         prestigeEdition([...(await loadEditions(context, name)).values()].flat()),
 );
 
 /** By institution id. A campus stands with its university, which is ranked as a whole. */
 export const loadPrestigeOrder = cachedUntilImport<[Batch], Order<PrestigeRank> | null>(
-    () => EVERY_INSTITUTION,
+    () => NATIONWIDE,
     async (context, batch) => {
         const name = PRESTIGE_RANKINGS[batch];
         const edition = await loadPrestigeEdition(context, name);
@@ -49,7 +50,7 @@ interface CityRank {
 }
 
 /** By city, spelled as an institution's is, from the newest edition. */
-export const loadCityOrder = cachedWithCatalogue(async ({db}): Promise<Order<CityRank> | null> => {
+export const loadCityOrder = cachedWithRankings(async ({db}): Promise<Order<CityRank> | null> => {
     const rows = await listCityRanks(db);
     const [newest] = rows.sort((a, b) => b.year - a.year || a.ranking.localeCompare(b.ranking));
     if (!newest) {

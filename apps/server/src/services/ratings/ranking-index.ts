@@ -7,7 +7,7 @@ import {
 } from '@college-advisor/core/ratings/publishers';
 import {countRankingLists, countSubjectLists} from '../../repositories/ratings';
 import {STARTER_IMPORT_ID} from '../../repositories/tables/imports';
-import {cachedWithCatalogue} from '../data-cache';
+import {cachedWithRankings} from '../data-cache';
 import {Refusal} from '../refusal';
 
 /** One scope or subject of one edition. */
@@ -50,7 +50,7 @@ const indexRankings = (counted: Counted[], kind: RankingSource['kind']): Indexed
     }));
 
 /** Which lists exist. Their rows are read only when one is opened. */
-export const loadRankingIndex = cachedWithCatalogue(async ({db}) =>
+export const loadRankingIndex = cachedWithRankings(async ({db}) =>
     [
         ...indexRankings(await countRankingLists(db), 'institutions'),
         ...indexRankings(await countSubjectLists(db), 'subjects'),

@@ -85,7 +85,7 @@ const buildList = async (context: Context, chosen: ChosenList): Promise<RankedLi
 
 /** Keyed by a list that `chooseList` found, so the keys are bounded by the data. */
 export const loadRankedList = cachedUntilImport<[string, number, string], RankedList>(
-    () => ['catalogue'],
+    () => ['catalogue', 'rankings'],
     async (context, ranking, year, scope) =>
         buildList(context, chooseList(await loadRankingIndex(context), {ranking, year, scope})),
 );

@@ -2,9 +2,8 @@ import {existsSync} from 'node:fs';
 import {chmod, copyFile, mkdir, mkdtemp, rename, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {dirname, join} from 'node:path';
-import {PROVINCE_CODES} from '@college-advisor/contract/provinces';
 import {connect} from '../../repositories/connect';
-import {markChanged} from '../../repositories/data-versions';
+import {EVERY_SCOPE, markChanged} from '../../repositories/data-versions';
 import type {Database} from '../../repositories/database';
 import {advanceRevision, readRevision} from '../../repositories/imports/history';
 import {migrate} from '../../repositories/migrate';
@@ -79,7 +78,7 @@ export const restore = (context: Context, file: string, keepAs: string): Promise
         }
         await withBackupFile(scratch, async source => {
             // New versions make running servers drop what they hold, and running imports start again.
-            await markChanged(source, ['catalogue', ...PROVINCE_CODES]);
+            await markChanged(source, EVERY_SCOPE);
             await advanceRevision(source, await readRevision(source));
             await backUp(context, keepAs);
             await (context.settings.database.kind === 'postgres'

@@ -1,6 +1,5 @@
 import {existsSync} from 'node:fs';
-import {PROVINCE_CODES} from '@college-advisor/contract/provinces';
-import {markChanged} from '../../repositories/data-versions';
+import {EVERY_SCOPE, markChanged} from '../../repositories/data-versions';
 import {ALWAYS} from '../../repositories/imports/conditions';
 import {countRows} from '../../repositories/imports/replacement';
 import {listSqliteTables} from '../../repositories/sqlite/tables';
@@ -35,5 +34,5 @@ export const moveToPostgres = async (target: Context, sqliteFile: string): Promi
     await usingContext({...target.settings, database: {kind: 'sqlite', file: sqliteFile}}, source =>
         copyFromSqlite(source.db, target.db),
     );
-    await markChanged(target.db, ['catalogue', ...PROVINCE_CODES]);
+    await markChanged(target.db, EVERY_SCOPE);
 };
