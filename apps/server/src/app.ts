@@ -12,6 +12,7 @@ import {tidyQueries} from './plugins/query';
 import {serveWebApp} from './plugins/web-app';
 import {CATALOGUE_ROUTES, PERSONAL_ROUTES} from './routes';
 import type {Context} from './services/context';
+import {catchUp} from './services/data-cache';
 
 z.config(z.locales.zhCN());
 
@@ -27,6 +28,7 @@ export const buildApp = async (context: Context, webRoot?: string): Promise<Fast
     app.setSerializerCompiler(serializerCompiler);
     app.setErrorHandler(replyWithError);
     app.setNotFoundHandler(refuseUnknownRoute);
+    app.addHook('onRequest', async () => catchUp(context));
     parseJsonBodies(app);
     tidyQueries(app);
     await app.register(fastifyCompress, {

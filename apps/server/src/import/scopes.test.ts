@@ -1,5 +1,6 @@
 import {expect, it} from 'vitest';
 import {readDataVersions} from '../repositories/data-versions';
+import {catchUp} from '../services/data-cache';
 import {loadDirectory} from '../services/institutions/directory';
 import {loadCityOrder, loadPrestigeOrder} from '../services/ratings/orders';
 import {loadRankedList} from '../services/ratings/ranking-rows';
@@ -36,8 +37,10 @@ it.each([
 
 it('shows a running server the institutions that come and go with lines', async () => {
     const {load, context} = await startImporter();
-    const names = async () =>
-        [...(await loadDirectory(context)).values()].map(({summary}) => summary.name);
+    const names = async () => {
+        catchUp(context);
+        return [...(await loadDirectory(context)).values()].map(({summary}) => summary.name);
+    };
     await load(line('无名学院,法学,900'), HENAN);
     const before = (await names()).slice(0, -1);
     await load(line('佚名学院,法学,950'), HENAN);
@@ -61,6 +64,7 @@ it('shows a running server new rankings, with their new institutions', async () 
 
     await load(ranking('无名学院', '郑州大学'));
     await load('榜单,年份,城市,排名\n示例城市榜,2026,郑州,1');
+    catchUp(context);
     expect(await listed()).toEqual(['无名学院', '郑州大学']);
     expect((await loadPrestigeOrder(context, 'junior')).ranks.size).toBe(2);
     expect((await loadCityOrder(context)).name).toBe('示例城市榜');

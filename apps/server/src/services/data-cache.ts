@@ -1,19 +1,32 @@
 import {NATIONWIDE, readDataVersions, type DataScope} from '../repositories/data-versions';
 import {perContext, type Context} from './context';
 
-/** Requests that arrive together share one read, which starts after all of them arrived. */
 const versionReader = perContext(({db}) => {
-    let pending: ReturnType<typeof readDataVersions> | undefined;
-    return () =>
-        (pending ??= new Promise(setImmediate).then(() => {
-            pending = undefined;
-            return readDataVersions(db);
-        }));
+    let read: ReturnType<typeof readDataVersions> | undefined;
+    let started = false;
+    return {
+        // Requests that arrive together share one read, which starts after all of them arrived.
+        read: () =>
+            (read ??= new Promise(setImmediate).then(() => {
+                started = true;
+                return readDataVersions(db);
+            })),
+        expire: () => {
+            read = started ? undefined : read;
+            started = false;
+        },
+    };
 });
+
+/**
+ * Makes whatever follows see every change committed so far. Each request calls this on arrival, and
+ * then needs one read of the versions however many caches it uses.
+ */
+export const catchUp = (context: Context): void => versionReader(context).expire();
 
 /** Changes whenever an import touches one of the scopes. */
 export const dataVersion = async (context: Context, scopes: readonly DataScope[]) => {
-    const versions = await versionReader(context)();
+    const versions = await versionReader(context).read();
     return scopes.map(scope => versions[scope] ?? 'starter').join('/');
 };
 

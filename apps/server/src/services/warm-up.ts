@@ -3,7 +3,7 @@ import {PROVINCE_CODES, tracksFor} from '@college-advisor/contract/provinces';
 import {hasAdmissionLines} from '../repositories/catalogue';
 import {EVERY_SCOPE} from '../repositories/data-versions';
 import {examYear, type Context} from './context';
-import {dataVersion} from './data-cache';
+import {catchUp, dataVersion} from './data-cache';
 import {loadFilterOptions} from './institutions/filter-options';
 import {loadMarket} from './prediction/markets';
 import {warmRatings} from './ratings/warm-ratings';
@@ -16,8 +16,10 @@ export const warmCatalogue = async (context: Context): Promise<void> => {
     await warmRatings(context);
 };
 
-const currentState = async (context: Context) =>
-    `${examYear(context)}/${await dataVersion(context, EVERY_SCOPE)}`;
+const currentState = async (context: Context) => {
+    catchUp(context);
+    return `${examYear(context)}/${await dataVersion(context, EVERY_SCOPE)}`;
+};
 
 /** Gives way as soon as the data changes again: an import of many files is still under way. */
 const warmMarkets = async (context: Context, state: string, signal: AbortSignal) => {

@@ -5,7 +5,7 @@ import type {Market} from '@college-advisor/core/prediction/market';
 import {hasMoreLinesThan, listAdmittingIds} from '../../repositories/admission-records';
 import type {Catalogue} from '../catalogue';
 import {examYear, perContext, type Context} from '../context';
-import {cachedUntilImport, dataVersion} from '../data-cache';
+import {cachedUntilImport, catchUp, dataVersion} from '../data-cache';
 import type {FigureSource} from '../figure-source';
 import {buildApart} from './build-apart';
 import {computeMarket, type MarketRequest} from './compute-market';
@@ -36,6 +36,7 @@ const buildLarge = async (context: Context, {request, version, inputs}: Recipe) 
     }
     const market = await buildApart(context, request);
     // After an import in between, it is not known which figures the builder read.
+    catchUp(context);
     if ((await dataVersion(context, [request.province])) === version) {
         await writeMarketFile(context, request, {inputs, market});
     }
