@@ -28,17 +28,19 @@ const babel = {
     },
 };
 
-/** The largest libraries get files of their own, which a browser parses side by side. */
-const groups = [
+const LARGEST = [
     'react-dom',
     'react-native-web',
     'react-native-reanimated',
     'react-native-gesture-handler',
     'zod',
-].map(name => ({
-    name,
-    test: new RegExp(`node_modules/${name}/`),
-}));
+];
+
+/** What a launch needs: the largest libraries, which a browser parses side by side, and the rest. */
+const groups = [
+    ...LARGEST.map(name => ({name, test: new RegExp(`node_modules/${name}/`)})),
+    {name: 'launch'},
+].map(group => ({...group, tags: ['$initial']}));
 
 export default defineConfig(({mode}) => ({
     root: here('.'),

@@ -15,6 +15,7 @@ import type {StackRoutes} from '../config/routes/root';
 import {colors} from '../config/theme';
 import {PUSHED_NAMES, SCREENS} from './all-screens';
 import {browserAddress} from './browser-address';
+import {preloadScreens} from './later-screens';
 import {screenFrame} from './ScreenFrame';
 import {TabNavigator} from './TabNavigator';
 
@@ -57,6 +58,7 @@ export const RootNavigator = () => {
     return (
         <NavigationContainer
             ref={navigationRef}
+            onReady={preloadScreens}
             theme={theme}
             linking={browserAddress}
             documentTitle={{enabled: false}}>
