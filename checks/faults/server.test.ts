@@ -99,8 +99,9 @@ it('logs no name, phone, score, secret or token, even when queries fail', async 
     await user.call('PUT', '/profile', profile);
     postgres.start();
 
+    // A reply can arrive before its lines of the log.
+    await expect.poll(server.output).toContain('request failed');
     expect(server.output()).toContain('"route":"/profile"');
-    expect(server.output()).toContain('request failed');
     const secrets = [
         '保密称呼',
         '13800000000',
