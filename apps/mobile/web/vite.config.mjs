@@ -28,19 +28,17 @@ const babel = {
     },
 };
 
-const LARGEST = [
+/** The largest libraries get files of their own, which a browser parses side by side. */
+const groups = [
     'react-dom',
     'react-native-web',
     'react-native-reanimated',
     'react-native-gesture-handler',
     'zod',
-];
-
-/** What a launch needs: the largest libraries, which a browser parses side by side, and the rest. */
-const groups = [
-    ...LARGEST.map(name => ({name, test: new RegExp(`node_modules/${name}/`)})),
-    {name: 'launch'},
-].map(group => ({...group, tags: ['$initial']}));
+].map(name => ({
+    name,
+    test: new RegExp(`node_modules/${name}/`),
+}));
 
 export default defineConfig(({mode}) => ({
     root: here('.'),

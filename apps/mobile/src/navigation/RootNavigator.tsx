@@ -15,7 +15,6 @@ import type {StackRoutes} from '../config/routes/root';
 import {colors} from '../config/theme';
 import {PUSHED_NAMES, SCREENS} from './all-screens';
 import {browserAddress} from './browser-address';
-import {preloadScreens} from './later-screens';
 import {screenFrame} from './ScreenFrame';
 import {TabNavigator} from './TabNavigator';
 
@@ -58,7 +57,6 @@ export const RootNavigator = () => {
     return (
         <NavigationContainer
             ref={navigationRef}
-            onReady={preloadScreens}
             theme={theme}
             linking={browserAddress}
             documentTitle={{enabled: false}}>
