@@ -17,12 +17,14 @@ const ranking = (...names) =>
 
 it.each([
     [line('郑州大学,法学,150'), ['41']],
+    [line('郑州大学,哲学,160'), ['41']],
     [line('无名学院,法学,900'), ['41', 'newcomers']],
     [ranking('郑州大学'), ['rankings']],
     [ranking('无名学院'), ['newcomers', 'rankings']],
     ['学校名称,办学层次\n新建学院,本科', ['catalogue']],
 ])('marks only what %j and its undo change', async (file, scopes) => {
     const {load, context} = await startImporter();
+    await load(line('郑州大学,法学,100'), HENAN);
     const markedBy = async change => {
         const before = await readDataVersions(context.db);
         await change();
@@ -32,7 +34,7 @@ it.each([
             .sort();
     };
     expect(await markedBy(() => load(file, HENAN))).toEqual(scopes);
-    expect(await markedBy(() => undoImport(context, 1))).toEqual(scopes);
+    expect(await markedBy(() => undoImport(context, 2))).toEqual(scopes);
 });
 
 it('shows a running server the institutions that come and go with lines', async () => {

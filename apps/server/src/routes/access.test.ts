@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import {afterAll, describe, expect, it} from 'vitest';
+import {listSqliteTables} from '../repositories/sqlite/tables';
 import {ROUTE_EXAMPLES} from '../testing/route-examples/all';
 import {prepareCall} from '../testing/route-examples/example';
 import {callOf, testScene} from '../testing/route-examples/test-scene';
@@ -77,8 +78,13 @@ it('leaves no trace of a deleted account in any table, and ends its shared links
     const openSharedReport = await use('POST /tests/shared');
     await scene.student.call('DELETE', '/account');
 
-    const {db} = server.context;
-    for (const {name} of await db.introspection.getTables()) {
+    const {db, settings} = server.context;
+    // Introspection sees only the main SQLite file.
+    const tables =
+        settings.database.kind === 'postgres'
+            ? (await db.introspection.getTables()).map(({name}) => name)
+            : await listSqliteTables(db);
+    for (const name of tables) {
         const {rows} = await sql`select * from ${sql.id(name)}`.execute(db);
         expect(JSON.stringify(rows).includes(scene.student.userId), name).toBe(false);
     }
