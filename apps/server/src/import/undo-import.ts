@@ -10,7 +10,7 @@ import {
 } from '../repositories/imports/data-tables';
 import {listImports, markUndone, readRevision} from '../repositories/imports/history';
 
-import {distinctValues, hasRows, scopesOfRows} from '../repositories/imports/replacement';
+import {distinctValues, scopesOfRows} from '../repositories/imports/replacement';
 import {addedBy, importsInTheWay, replacedBy, revertTable} from '../repositories/imports/undo';
 import type {ImportTable} from '../repositories/tables/imports';
 import type {Context} from '../services/context';
@@ -33,8 +33,7 @@ const requireUndoable = async (db: Database, id: number): Promise<ImportTable> =
         name => name !== 'institutions' || name === record.tableName,
     )) {
         const ids = await distinctValues(db, replacedTable(table), 'replacedBy', addedBy(id));
-        const putsBack = await hasRows(db, replacedTable(table), replacedBy(id));
-        const inTheWay = putsBack ? await importsInTheWay(db, table, id, standing) : [];
+        const inTheWay = await importsInTheWay(db, table, id, standing);
         [...ids, ...inTheWay].forEach(other => later.add(Number(other)));
     }
     if (later.size > 0) {

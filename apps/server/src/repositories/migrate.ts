@@ -13,14 +13,17 @@ const appliedMigrations = async (db: Database): Promise<string[]> => {
     return rows.map(({name}) => name);
 };
 
-export const refuseNewer = async (db: Database): Promise<void> => {
-    const unknown = (await appliedMigrations(db)).filter(name => !(name in MIGRATIONS));
+/** Refuses a database from a newer version, and returns the migrations that any other has had. */
+export const refuseNewer = async (db: Database): Promise<string[]> => {
+    const applied = await appliedMigrations(db);
+    const unknown = applied.filter(name => !(name in MIGRATIONS));
     if (unknown.length > 0) {
         throw new Error(
             `This database was written by a newer version (migration ${unknown.join(', ')}). ` +
                 'Nothing was changed. Upgrade college-advisor to open it.',
         );
     }
+    return applied;
 };
 
 /**
@@ -31,8 +34,8 @@ export const migrate = async (
     db: Database,
     prepare?: (trx: Database) => Promise<void>,
 ): Promise<void> => {
-    await refuseNewer(db);
-    if ((await appliedMigrations(db)).length === Object.keys(MIGRATIONS).length) {
+    const applied = await refuseNewer(db);
+    if (applied.length === Object.keys(MIGRATIONS).length) {
         return;
     }
     const migrations = Object.entries(MIGRATIONS).map(([name, migration]) => {

@@ -3,7 +3,7 @@ import type {Database} from '../database';
 import {allOf, anyOf, hasStagedKey, isOneOf, sameKey, type Condition} from './conditions';
 import {dataColumns, replacedTable, type DataTable} from './data-tables';
 import {isUnused} from './institution-use';
-import {indexByKey} from './replacement';
+import {hasRows, indexByKey} from './replacement';
 import {columnList, Stage} from './stage';
 
 export const addedBy = (importId: number): Condition => sql`"importId" = ${importId}`;
@@ -19,6 +19,9 @@ export const importsInTheWay = async (
     importId: number,
     later: readonly number[],
 ): Promise<number[]> => {
+    if (later.length === 0 || !(await hasRows(db, replacedTable(table), replacedBy(importId)))) {
+        return [];
+    }
     // Replaced rows have no index on their key, and a staged copy can have one.
     const stage = await Stage.open(db, table);
     try {
