@@ -87,3 +87,16 @@ test('a long list keeps its place, and stays virtualised, under another screen',
     await expect(rows.first()).toBeVisible();
     await expect(page.getByRole('button', {name: '清华大学'})).toHaveCount(0);
 });
+
+test('a screen whose code could not be fetched says so, and opens after a reload', async ({
+    app,
+    page,
+}) => {
+    await page.route('**/assets/CalendarScreen-*.js', route => route.abort('internetdisconnected'));
+    await app.open({screen: 'Calendar'});
+    await expect(app.text('这个页面没能加载')).toBeVisible();
+    await app.expectAccessible();
+    await page.unrouteAll();
+    await page.getByRole('button', {name: '重新加载'}).click();
+    await expect(page.getByRole('heading', {name: '2027年1月'})).toBeVisible();
+});

@@ -9,13 +9,14 @@ import {useEffect} from 'react';
 import {vipRefused} from '../api/base-api';
 import {useAccount, useAppDispatch} from '../app/hooks';
 import {savingFailed} from '../app/store';
-import {OnboardingScreen} from '../components/onboarding/OnboardingScreen';
 import {showToast} from '../components/shared/toast';
 import type {StackRoutes} from '../config/routes/root';
 import {colors} from '../config/theme';
 import {PUSHED_NAMES, SCREENS} from './all-screens';
 import {browserAddress} from './browser-address';
+import {prepareScreens} from './prepare-screens';
 import {screenFrame} from './ScreenFrame';
+import {onboardingScreen} from './screens/shell';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -58,6 +59,7 @@ export const RootNavigator = () => {
         <NavigationContainer
             ref={navigationRef}
             theme={theme}
+            onReady={prepareScreens}
             linking={browserAddress}
             documentTitle={{enabled: false}}>
             <Stack.Navigator screenOptions={{headerShown: false}} screenLayout={screenFrame}>
@@ -65,11 +67,11 @@ export const RootNavigator = () => {
                     <>
                         <Stack.Screen name="Tabs" component={TabNavigator} />
                         {PUSHED_NAMES.map(name => (
-                            <Stack.Screen key={name} name={name} component={SCREENS[name]} />
+                            <Stack.Screen key={name} name={name} getComponent={SCREENS[name]} />
                         ))}
                     </>
                 ) : (
-                    <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+                    <Stack.Screen name="Onboarding" getComponent={onboardingScreen} />
                 )}
             </Stack.Navigator>
         </NavigationContainer>

@@ -1,10 +1,9 @@
 import {useIsFocused} from '@react-navigation/native';
-import {Suspense, type PropsWithChildren, type ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement} from 'react';
 import {ErrorBoundary, type FallbackProps} from 'react-error-boundary';
 import {Platform, StyleSheet, View, type ViewStyle} from 'react-native';
 import {EmptyState} from '../components/shared/EmptyState';
 import {Screen} from '../components/shared/Screen';
-import {Skeleton} from '../components/shared/Skeleton';
 
 const Crashed = ({resetErrorBoundary}: FallbackProps) => (
     <Screen title="出错了">
@@ -16,24 +15,16 @@ const Crashed = ({resetErrorBoundary}: FallbackProps) => (
     </Screen>
 );
 
-const loading = (
-    <Screen title="加载中">
-        <Skeleton />
-    </Screen>
-);
-
 const ScreenFrame = ({children}: PropsWithChildren) => {
     const focused = useIsFocused();
     return (
         <View style={[styles.frame, !focused && styles.covered]}>
-            <ErrorBoundary FallbackComponent={Crashed}>
-                <Suspense fallback={loading}>{children}</Suspense>
-            </ErrorBoundary>
+            <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
         </View>
     );
 };
 
-/** Contains a screen's crash, and waits for a screen whose code is loaded on demand. */
+/** Contains a screen's crash. */
 export const screenFrame = ({children}: {children: ReactElement}) => (
     <ScreenFrame>{children}</ScreenFrame>
 );

@@ -11,7 +11,7 @@ const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 export const TabNavigator = () => (
     <Tabs.Navigator screenOptions={{headerShown: false}} screenLayout={screenFrame} tabBar={tabBar}>
         {TAB_NAMES.filter(name => name in SCREENS).map(name => (
-            <Tabs.Screen key={name} name={name} component={SCREENS[name]} />
+            <Tabs.Screen key={name} name={name} getComponent={SCREENS[name]} />
         ))}
     </Tabs.Navigator>
 );

@@ -18,7 +18,7 @@ export const SCREENS = {
     ...programScreens,
     ...assessmentScreens,
     ...meScreens,
-} as Record<keyof Screens, ComponentType>;
+} as Record<keyof Screens, () => ComponentType>;
 
 export const isTab = (name: string): name is TabName => name in TAB_LABELS;
 

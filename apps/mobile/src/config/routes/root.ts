@@ -36,7 +36,10 @@ export type StackRoutes = PushedRoutes & {Tabs: NavigatorScreenParams<TabRoutes>
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
-/** A feature's screens by route name, its tab included. */
-export type Screens = {[Name in keyof PushedRoutes]?: ComponentType<ScreenProps<Name>>} & {
-    [Name in TabName]?: ComponentType;
+/**
+ * A feature's screens by route name, its tab included. Each is behind a function, so that its code
+ * runs when it is first opened and not at launch.
+ */
+export type Screens = {[Name in keyof PushedRoutes]?: () => ComponentType<ScreenProps<Name>>} & {
+    [Name in TabName]?: () => ComponentType;
 };

@@ -6,9 +6,9 @@ import {TestRunScreen} from '../../components/assessments/TestRunScreen';
 import type {Screens} from '../../config/routes/root';
 
 export const assessmentScreens: Screens = {
-    Assessments: AssessmentsScreen,
-    TestRun: TestRunScreen,
-    TestReport: TestReportScreen,
-    MyReports: MyReportsScreen,
-    SharedReport: SharedReportScreen,
+    Assessments: () => AssessmentsScreen,
+    TestRun: () => TestRunScreen,
+    TestReport: () => TestReportScreen,
+    MyReports: () => MyReportsScreen,
+    SharedReport: () => SharedReportScreen,
 };

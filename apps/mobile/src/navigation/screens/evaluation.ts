@@ -4,7 +4,7 @@ import {ReportScreen} from '../../components/evaluation/ReportScreen';
 import type {Screens} from '../../config/routes/root';
 
 export const evaluationScreens: Screens = {
-    EvaluationEditor: EditorScreen,
-    EvaluationReport: ReportScreen,
-    EvaluationHistory: HistoryScreen,
+    EvaluationEditor: () => EditorScreen,
+    EvaluationReport: () => ReportScreen,
+    EvaluationHistory: () => HistoryScreen,
 };

@@ -1,11 +1,11 @@
-import {lazy} from 'react';
+import {onDemand} from '../on-demand';
 import type {heavyScreens as nativeScreens} from './heavy';
 
 export const heavyScreens: typeof nativeScreens = {
-    Article: lazy(async () => ({
-        default: (await import('../../components/articles/ArticleScreen')).ArticleScreen,
-    })),
-    Calendar: lazy(async () => ({
-        default: (await import('../../components/calendar/CalendarScreen')).CalendarScreen,
-    })),
+    Article: onDemand(
+        async () => (await import('../../components/articles/ArticleScreen')).ArticleScreen,
+    ),
+    Calendar: onDemand(
+        async () => (await import('../../components/calendar/CalendarScreen')).CalendarScreen,
+    ),
 };

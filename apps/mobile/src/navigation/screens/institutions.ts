@@ -5,8 +5,8 @@ import {InstitutionsScreen} from '../../components/institutions/search/Instituti
 import type {Screens} from '../../config/routes/root';
 
 export const institutionScreens: Screens = {
-    Institutions: InstitutionsScreen,
-    Institution: InstitutionScreen,
-    Compare: CompareScreen,
-    Favorites: FavoritesScreen,
+    Institutions: () => InstitutionsScreen,
+    Institution: () => InstitutionScreen,
+    Compare: () => CompareScreen,
+    Favorites: () => FavoritesScreen,
 };

@@ -7,10 +7,10 @@ import {PaywallScreen} from '../../components/me/vip/PaywallScreen';
 import type {Screens} from '../../config/routes/root';
 
 export const meScreens: Screens = {
-    Me: MeScreen,
-    Paywall: PaywallScreen,
-    Family: FamilyScreen,
-    FamilyJoin: FamilyJoinScreen,
-    Referrer: ReferrerScreen,
-    Privacy: PrivacyScreen,
+    Me: () => MeScreen,
+    Paywall: () => PaywallScreen,
+    Family: () => FamilyScreen,
+    FamilyJoin: () => FamilyJoinScreen,
+    Referrer: () => ReferrerScreen,
+    Privacy: () => PrivacyScreen,
 };

@@ -6,9 +6,9 @@ import {TierScreen} from '../../components/planner/TierScreen';
 import type {Screens} from '../../config/routes/root';
 
 export const plannerScreens: Screens = {
-    Planner: PlannerScreen,
-    Tier: TierScreen,
-    Analysis: AnalysisScreen,
-    BatchLines: BatchLinesScreen,
-    ScoreRanks: ScoreRanksScreen,
+    Planner: () => PlannerScreen,
+    Tier: () => TierScreen,
+    Analysis: () => AnalysisScreen,
+    BatchLines: () => BatchLinesScreen,
+    ScoreRanks: () => ScoreRanksScreen,
 };

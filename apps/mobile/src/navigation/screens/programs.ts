@@ -4,7 +4,7 @@ import {ProgramsScreen} from '../../components/programs/ProgramsScreen';
 import type {Screens} from '../../config/routes/root';
 
 export const programScreens: Screens = {
-    Programs: ProgramsScreen,
-    Program: ProgramScreen,
-    Offerings: OfferingsScreen,
+    Programs: () => ProgramsScreen,
+    Program: () => ProgramScreen,
+    Offerings: () => OfferingsScreen,
 };

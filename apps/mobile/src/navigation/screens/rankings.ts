@@ -4,7 +4,7 @@ import {RankingsScreen} from '../../components/rankings/RankingsScreen';
 import type {Screens} from '../../config/routes/root';
 
 export const rankingScreens: Screens = {
-    Rankings: RankingsScreen,
-    Disciplines: DisciplinesScreen,
-    Discipline: DisciplineScreen,
+    Rankings: () => RankingsScreen,
+    Disciplines: () => DisciplinesScreen,
+    Discipline: () => DisciplineScreen,
 };
