@@ -1,8 +1,9 @@
 import {join} from 'node:path';
-import {expect, it, onTestFinished} from 'vitest';
+import {expect, it, onTestFinished, vi} from 'vitest';
 import {scratchFolder} from '../../testing/scratch-folder';
 import {connect} from '../connect';
 import {markChanged, readDataVersions} from '../data-versions';
+import {isOutage} from '../health';
 import {prepareDatabase} from '../prepare-database';
 import {withoutAccountsLock} from './dialect';
 
@@ -52,4 +53,18 @@ it('lets one import wait for another', async () => {
     });
     await waiting;
     expect(Object.keys(await readDataVersions(first)).sort()).toEqual(['37', '41']);
+});
+
+it('gives up on a lock that stays, and says what to do', async () => {
+    const [command, other] = await twoProcesses();
+    const holding = await other.startTransaction().execute();
+    vi.useFakeTimers({toFake: ['Date']});
+    onTestFinished(() => vi.useRealTimers());
+    const refused = addUser(command, 'a').catch(error => error);
+    await new Promise(setImmediate);
+    vi.advanceTimersByTime(13_000);
+    expect((await refused).message).toMatch(/held the database.*not made\. Run it again/);
+    expect(isOutage(await refused)).toBe(true);
+    await holding.commit().execute();
+    expect(await userIds(command)).toEqual([]);
 });

@@ -13,6 +13,9 @@ import type {Database} from '../database';
 
 /** Under the app's 15 s timeout, so that the user hears the refusal. */
 const LOCK_WAIT_MS = 12_000;
+const STILL_LOCKED =
+    `Another command has held the database for ${LOCK_WAIT_MS / 1000} s, so this change was not ` +
+    'made. Run it again when that one has finished.';
 const RETRY_MS = 20;
 const PREPARED_SQL_CHARACTERS = 500_000;
 
@@ -102,8 +105,11 @@ class PatientDriver extends SqliteDriver {
             try {
                 return await run();
             } catch (error) {
-                if (!isSqliteBusy(error) || Date.now() > deadline) {
+                if (!isSqliteBusy(error)) {
                     throw error;
+                }
+                if (Date.now() > deadline) {
+                    throw new Sqlite.SqliteError(STILL_LOCKED, 'SQLITE_BUSY');
                 }
                 await (this.database.inTransaction ? sleep(RETRY_MS) : this.giveWay());
             }
