@@ -47,7 +47,9 @@ export const cachedUntilImport = <Keys extends (string | number)[], Value>(
         if (known?.version === version) {
             return known.value;
         }
-        const entry = {version, value: build(context, ...keys)};
+        // SQLite answers without a pause, so builds that follow each other would let no request in.
+        const value = new Promise(setImmediate).then(() => build(context, ...keys));
+        const entry = {version, value};
         entries.set(key, entry);
         entry.value.catch(() => entries.get(key) === entry && entries.delete(key));
         return entry.value;
