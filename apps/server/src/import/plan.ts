@@ -124,11 +124,7 @@ export const planImport = async (
             continue;
         }
         const {replaced, removed} = change.counts;
-        if (
-            stage.table === 'institutions' &&
-            addsNewcomers(file.table) &&
-            replaced + removed === 0
-        ) {
+        if (addsNewcomers(file.table, stage.table) && replaced + removed === 0) {
             plan.scopes.add('newcomers');
             continue;
         }

@@ -51,7 +51,7 @@ const touchedTables = async (db: Database, {id, tableName}: ImportTable) => {
     for (const table of DATA_TABLES.toReversed()) {
         const going = await scopesOfRows(db, table, table, addedBy(id));
         const coming = await scopesOfRows(db, table, replacedTable(table), replacedBy(id));
-        const newcomers = table === 'institutions' && addsNewcomers(tableName as DataTable);
+        const newcomers = addsNewcomers(tableName as DataTable, table);
         touched.push({
             table,
             scopes: [...(newcomers ? going.map(() => 'newcomers' as const) : going), ...coming],

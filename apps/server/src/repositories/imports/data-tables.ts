@@ -41,8 +41,9 @@ export const DATA_TABLES = Object.keys(IDENTITIES) as DataTable[];
 export const identityOf = (table: DataTable): Identity<string> => IDENTITIES[table];
 export const isProvincial = (table: DataTable) => identityOf(table).slice === PROVINCIAL;
 export const isRanking = (table: DataTable) => identityOf(table).slice?.[0] === 'ranking';
-/** Whether nothing in the catalogue's scope needs the institutions that this table's files add. */
-export const addsNewcomers = (table: DataTable) => isProvincial(table) || isRanking(table);
+/** Whether a kind of file adds institutions to `table` that the catalogue can do without. */
+export const addsNewcomers = (fileTable: DataTable, table: DataTable) =>
+    table === 'institutions' && (isProvincial(fileTable) || isRanking(fileTable));
 export const belongsToInstitution = (table: DataTable) =>
     identityOf(table).key.includes('institutionId');
 
