@@ -17,6 +17,7 @@ export class Draft {
     readonly tables = new Map<DataTable, DraftTable>();
     readonly preview = new Map<DataTable, object[]>();
     private pending = new Map<DataTable, object[]>();
+    private writing = Promise.resolve();
 
     /** `db` must be a single connection. */
     constructor(private readonly db: Database) {}
@@ -36,17 +37,35 @@ export class Draft {
         return table;
     }
 
-    async flush(): Promise<void> {
-        for (const [name, rows] of this.pending) {
-            await (await this.table(name)).stage.add(rows);
-            this.preview.set(name, this.preview.get(name) ?? rows.slice(0, PREVIEW_ROWS));
-        }
+    /** Starts to write the added rows, so that the database works while the next ones are read. */
+    async send(): Promise<void> {
+        await this.writing;
+        const batch = this.pending;
         this.pending = new Map();
+        for (const [name, rows] of batch) {
+            this.preview.set(name, this.preview.get(name) ?? rows.slice(0, PREVIEW_ROWS));
+            await this.table(name);
+        }
+        this.writing = this.write(batch);
+        // The next `send` or `flush` reports a failure.
+        this.writing.catch(() => {});
+    }
+
+    async flush(): Promise<void> {
+        await this.send();
+        await this.writing;
     }
 
     async discard(): Promise<void> {
+        await Promise.allSettled([this.writing]);
         for (const {stage} of this.tables.values()) {
             await stage.close();
+        }
+    }
+
+    private async write(batch: Map<DataTable, object[]>): Promise<void> {
+        for (const [name, rows] of batch) {
+            await this.tables.get(name)!.stage.add(rows);
         }
     }
 }

@@ -78,7 +78,7 @@ export const readFile = async (
             rows.forEach(row => reader.read(row));
             rowsRead += rows.length;
             await reader.settle?.();
-            await draft.flush();
+            await draft.send();
         }
     }
     await reader.finish?.();

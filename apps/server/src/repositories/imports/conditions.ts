@@ -1,6 +1,7 @@
 import {sql, type RawBuilder} from 'kysely';
+import {columnList} from '../insert-rows';
 import {identityOf, type DataTable} from './data-tables';
-import {columnList, type Stage} from './stage';
+import type {Stage} from './stage';
 
 /** A test of a stored row, which it names by its table's own name. */
 export type Condition = RawBuilder<boolean>;

@@ -1,6 +1,7 @@
 import {sql} from 'kysely';
 import type {DataScope} from '../data-versions';
 import type {Database} from '../database';
+import {columnList} from '../insert-rows';
 import {allOf, hasStagedKey, inStagedSlices, matchesStaged, type Condition} from './conditions';
 import {
     anyTable,
@@ -10,7 +11,7 @@ import {
     replacedTable,
     type DataTable,
 } from './data-tables';
-import {columnList, type Stage} from './stage';
+import type {Stage} from './stage';
 
 export const countRows = async (db: Database, table: string, where: Condition) => {
     const {rows} = await sql<{count: number}>`
@@ -116,7 +117,8 @@ export const copyStaged = async (trx: Database, stage: Stage, importId: number):
         select ${list}, ${sql.lit(importId)} from ${sql.id(stage.name)}`.execute(trx);
 };
 
-/** PostgreSQL plans badly for freshly loaded rows until it has sampled them. */
+/** PostgreSQL plans badly for freshly loaded rows until it has sampled what identifies them. */
 export const refreshStatistics = async (db: Database, table: DataTable): Promise<void> => {
-    await sql`analyze ${sql.id(table)}`.execute(db);
+    const {key, slice = []} = identityOf(table);
+    await sql`analyze ${sql.id(table)} (${columnList(['importId', ...slice, ...key])})`.execute(db);
 };

@@ -1,11 +1,7 @@
-import {sql, type CompiledQuery, type RawBuilder} from 'kysely';
+import {sql} from 'kysely';
 import type {Database, Tables} from '../database';
-import {dataColumns, type DataTable, type LooseRow} from './data-tables';
-
-const ROWS_PER_STATEMENT = 200;
-
-export const columnList = (columns: readonly string[]): RawBuilder<unknown> =>
-    sql.join(columns.map(column => sql.id(column)));
+import {columnList, insertColumns} from '../insert-rows';
+import {dataColumns, type DataTable} from './data-tables';
 
 /**
  * A temporary copy of a table, private to one connection. A file is read and checked into it
@@ -16,7 +12,6 @@ export class Stage<Name extends keyof Tables = DataTable> {
     readonly name: string;
     /** The table that `listSlices` fills. */
     readonly slices: string;
-    private readonly statements = new Map<string, CompiledQuery>();
 
     private constructor(
         private readonly db: Database,
@@ -36,20 +31,7 @@ export class Stage<Name extends keyof Tables = DataTable> {
     }
 
     async add(rows: readonly object[]): Promise<void> {
-        for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-            const part = rows.slice(start, start + ROWS_PER_STATEMENT) as LooseRow[];
-            // Binding values is most of the cost, and most columns of a real table are empty.
-            const columns = this.columns.filter(column =>
-                part.some(row => (row[column] ?? null) !== null),
-            );
-            const parameters: unknown[] = [];
-            for (const row of part) {
-                for (const column of columns) {
-                    parameters.push(row[column] ?? null);
-                }
-            }
-            await this.db.executeQuery({...this.statementFor(columns, part.length), parameters});
-        }
+        await insertColumns(this.db, this.name, this.columns, rows);
         this.count += rows.length;
     }
 
@@ -71,17 +53,5 @@ export class Stage<Name extends keyof Tables = DataTable> {
         for (const name of [this.name, this.slices]) {
             await sql`drop table if exists ${sql.id(name)}`.execute(this.db);
         }
-    }
-
-    /** Building a statement costs more than running it, so each shape is built once. */
-    private statementFor(columns: string[], rows: number): CompiledQuery {
-        const shape = `${rows} ${columns}`;
-        if (!this.statements.has(shape)) {
-            const row = sql`(${sql.join(columns.map(() => null))})`;
-            const values = sql.join(Array.from({length: rows}, () => row));
-            const insert = sql`insert into ${sql.id(this.name)} (${columnList(columns)}) values ${values}`;
-            this.statements.set(shape, insert.compile(this.db));
-        }
-        return this.statements.get(shape)!;
     }
 }

@@ -1,10 +1,11 @@
 import {sql} from 'kysely';
 import type {Database} from '../database';
+import {columnList} from '../insert-rows';
 import {allOf, anyOf, hasStagedKey, isOneOf, sameKey, type Condition} from './conditions';
 import {dataColumns, replacedTable, type DataTable} from './data-tables';
 import {isUnused} from './institution-use';
 import {hasRows, indexByKey} from './replacement';
-import {columnList, Stage} from './stage';
+import {Stage} from './stage';
 
 export const addedBy = (importId: number): Condition => sql`"importId" = ${importId}`;
 export const replacedBy = (importId: number): Condition => sql`"replacedBy" = ${importId}`;
