@@ -88,6 +88,26 @@ test('a long list keeps its place, and stays virtualised, under another screen',
     await expect(page.getByRole('button', {name: '清华大学'})).toHaveCount(0);
 });
 
+test('a long list draws its rows while it is still being scrolled', async ({app, page}) => {
+    await app.open({screen: 'Institutions'});
+    const first = page.getByRole('button', {name: /大学.*本科/}).first();
+    const {blankFrames, distance} = await first.evaluate(async row => {
+        const scroller = [...document.querySelectorAll('div')].findLast(
+            box => box.contains(row) && getComputedStyle(box).overflowY === 'auto',
+        )!;
+        const showsRow = (y: number) => document.elementFromPoint(150, y)?.closest('[role=button]');
+        let blank = 0;
+        for (let frame = 0; frame < 200; frame++) {
+            scroller.scrollTop += 20;
+            await new Promise(requestAnimationFrame);
+            blank += [400, 420].some(showsRow) ? 0 : 1;
+        }
+        return {blankFrames: blank, distance: scroller.scrollTop};
+    });
+    expect(distance).toBeGreaterThan(2000);
+    expect(blankFrames).toBeLessThan(20);
+});
+
 test('a screen whose code could not be fetched says so, and opens after a reload', async ({
     app,
     page,

@@ -38,7 +38,11 @@ const ListEnd = <Item,>({query, count}: {query: PagedQuery<Item>; count: number}
     }
     const total = query.currentData?.pages.at(-1)?.total ?? count;
     return query.hasNextPage ? (
-        <ActivityIndicator aria-label="正在加载更多" color={colors.accent} />
+        <ActivityIndicator
+            aria-label="正在加载更多"
+            animating={query.isFetching}
+            color={colors.accent}
+        />
     ) : (
         <Text variant="caption" color="secondary" align="center">
             {count < total

@@ -1,8 +1,23 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {startTransition} from 'react';
+import {Platform, ScrollView, type ScrollViewProps} from 'react-native';
 
 /** The phones' default. A browser's is twice that, which holds up the first rows. */
 const DRAW_DISTANCE = 250;
 const KEEP_OFFSET = {disabled: true};
+
+/**
+ * A browser renders a new row and lays it out on the thread that takes touches. In a transition
+ * those are several short tasks and not one long one. Without a throttle, the web's ScrollView
+ * reports only the start and the end of a scroll.
+ */
+const YieldingScroller = ({onScroll, ...props}: ScrollViewProps) => (
+    <ScrollView
+        {...props}
+        scrollEventThrottle={1}
+        onScroll={event => startTransition(() => onScroll?.(event))}
+    />
+);
 
 /** A list that draws only the rows in and near view. It stays where it is when its rows change. */
 export const VirtualList = <Item,>(props: FlashListProps<Item>) => (
@@ -10,6 +25,7 @@ export const VirtualList = <Item,>(props: FlashListProps<Item>) => (
         drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={KEEP_OFFSET}
+        renderScrollComponent={Platform.OS === 'web' ? YieldingScroller : undefined}
         {...props}
     />
 );
