@@ -51,6 +51,29 @@ test("articles open by category, and the browser's Back and Reload keep their pl
     await expect(page.getByRole('tab', {name: '首页', selected: true})).toBeVisible();
 });
 
+test('after a reload, Forward and Back leave the tabs as they are', async ({app, page}) => {
+    await app.open();
+    await page.getByRole('tab', {name: '院校'}).click();
+    await page.getByRole('button', {name: '北京大学'}).click();
+    await expect(page.getByRole('tab', {name: '概况'})).toBeVisible();
+    await page.goBack();
+    await page.reload();
+    const search = page.getByRole('searchbox', {name: '搜索校名、简称或原名'});
+    await search.fill('南京');
+
+    await page.goForward();
+    await expect(page.getByRole('tab', {name: '概况'})).toBeVisible();
+    await page.goBack();
+    await expect(search).toHaveValue('南京');
+    await page.goBack();
+    await expect(page.getByRole('tab', {name: '首页', selected: true})).toBeVisible();
+    await page.goForward();
+    await expect(search).toHaveValue('南京');
+    await page.goForward();
+    await page.getByRole('button', {name: '返回'}).click();
+    await expect(search).toHaveValue('南京');
+});
+
 test('every tab opens, and hides the one before it', async ({app, page}) => {
     await app.open();
     const countdown = page.getByText('距 2027 年高考还有');

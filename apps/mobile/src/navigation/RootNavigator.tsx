@@ -1,8 +1,4 @@
-import {
-    DefaultTheme,
-    NavigationContainer,
-    createNavigationContainerRef,
-} from '@react-navigation/native';
+import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {addListener} from '@reduxjs/toolkit';
 import {useEffect} from 'react';
@@ -14,14 +10,13 @@ import type {StackRoutes} from '../config/routes/root';
 import {colors} from '../config/theme';
 import {PUSHED_NAMES, SCREENS} from './all-screens';
 import {browserAddress} from './browser-address';
+import {navigationRef} from './navigation-ref';
 import {prepareScreens} from './prepare-screens';
 import {screenFrame} from './ScreenFrame';
 import {onboardingScreen} from './screens/shell';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
-
-export const navigationRef = createNavigationContainerRef<StackRoutes>();
 
 const theme = {
     ...DefaultTheme,

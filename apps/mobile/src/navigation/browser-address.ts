@@ -1,7 +1,13 @@
-import {findFocusedRoute, type LinkingOptions} from '@react-navigation/native';
+import {
+    findFocusedRoute,
+    type LinkingOptions,
+    type PartialRoute,
+    type Route,
+} from '@react-navigation/native';
 import {Platform} from 'react-native';
 import type {StackRoutes} from '../config/routes/root';
 import {isTab, SCREENS} from './all-screens';
+import {navigationRef} from './navigation-ref';
 
 const parseParams = (text: string | null): object | undefined => {
     try {
@@ -11,6 +17,12 @@ const parseParams = (text: string | null): object | undefined => {
     }
 };
 
+/** The tabs that are open already. New ones would have lost whatever was typed or scrolled to. */
+const openTabs = () => {
+    const first = navigationRef.current?.getRootState()?.routes[0];
+    return (first?.name === 'Tabs' ? first : {name: 'Tabs'}) as PartialRoute<Route<'Tabs'>>;
+};
+
 /**
  * Mirrors the open screen in the browser's address, so that Back and Reload work. The screen is a
  * query parameter, which any static server can serve, and JSON keeps its parameters' types.
@@ -18,8 +30,6 @@ const parseParams = (text: string | null): object | undefined => {
 export const browserAddress: LinkingOptions<StackRoutes> = {
     enabled: Platform.OS === 'web',
     prefixes: [],
-    // Following an address then opens its screen over the tabs, and does not make them anew.
-    config: {initialRouteName: 'Tabs', screens: {}},
     getPathFromState: state => {
         const {name = 'Home', params} = findFocusedRoute(state) ?? {};
         if (['Home', 'Tabs', 'Onboarding'].includes(name)) {
@@ -33,7 +43,7 @@ export const browserAddress: LinkingOptions<StackRoutes> = {
         const asked = query.get('screen') ?? '';
         const name = Object.keys(SCREENS).includes(asked) ? asked : 'Home';
         return isTab(name)
-            ? {routes: [{name: 'Tabs', state: {routes: [{name}]}}]}
-            : {routes: [{name: 'Tabs'}, {name, params: parseParams(query.get('params'))}]};
+            ? {routes: [{...openTabs(), params: {screen: name}}]}
+            : {routes: [openTabs(), {name, params: parseParams(query.get('params'))}]};
     },
 };

@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
 import {App} from '../App';
 import {isTab} from '../navigation/all-screens';
-import {navigationRef} from '../navigation/RootNavigator';
+import {navigationRef} from '../navigation/navigation-ref';
 import {saveCredentials} from '../storage/credentials';
 import {offlineCopiesSettled} from '../storage/offline-copies';
 
