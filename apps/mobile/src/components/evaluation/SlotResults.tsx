@@ -2,6 +2,7 @@ import type {Evaluation, SlotReport} from '@college-advisor/contract/evaluation-
 import {Card} from '../shared/Card';
 import {Footnote} from '../shared/Footnote';
 import {Notice} from '../shared/Notice';
+import {TopFirst} from '../shared/TopFirst';
 import {landingPercents} from './landing-percents';
 import {SlotResult} from './SlotResult';
 import {overallText} from './wording';
@@ -27,16 +28,18 @@ export const SlotResults = ({report}: {report: Evaluation}) => {
                     '专业比志愿本身的概率高时，它可能在别的专业组或校区，请按低的打算。'}
                 {rejected.length > 0 && '这些机会都没有扣除退档的风险。'}
             </Footnote>
-            {slots.map((slot, index) => (
-                <SlotResult
-                    key={index}
-                    slot={slot}
-                    index={index}
-                    landingPercent={percents[index] ?? 0}
-                    rejectionRisk={rejected.includes(index + 1)}
-                    compared={report.previous !== null}
-                />
-            ))}
+            <TopFirst count={2}>
+                {slots.map((slot, index) => (
+                    <SlotResult
+                        key={index}
+                        slot={slot}
+                        index={index}
+                        landingPercent={percents[index] ?? 0}
+                        rejectionRisk={rejected.includes(index + 1)}
+                        compared={report.previous !== null}
+                    />
+                ))}
+            </TopFirst>
             {missChance !== null && (
                 <Notice
                     kind={slots.some(({realSafety}) => realSafety) ? 'info' : 'danger'}

@@ -13,6 +13,7 @@ import {QueryState} from '../shared/QueryState';
 import {PARTIAL_GRADES} from '../shared/ratings/grade-text';
 import {Screen} from '../shared/Screen';
 import {SearchBox} from '../shared/SearchBox';
+import {TopFirst} from '../shared/TopFirst';
 import {describePrograms} from './discipline-text';
 
 /** The field that most students look for. */
@@ -22,16 +23,18 @@ const DisciplineRows = ({items, keyword}: {items: Discipline[]; keyword?: string
     const navigation = useAppNavigation();
     return (
         <Card flush>
-            {items.map(({code, name, round, programs, graded, partial}, index) => (
-                <ListRow
-                    key={code}
-                    title={name}
-                    detail={describePrograms(programs, keyword)}
-                    figure={{value: `${graded}`, caption: partial ? '所已收录' : '所上榜'}}
-                    last={index === items.length - 1}
-                    onPress={() => navigation.push('Discipline', {code, round})}
-                />
-            ))}
+            <TopFirst count={12}>
+                {items.map(({code, name, round, programs, graded, partial}, index) => (
+                    <ListRow
+                        key={code}
+                        title={name}
+                        detail={describePrograms(programs, keyword)}
+                        figure={{value: `${graded}`, caption: partial ? '所已收录' : '所上榜'}}
+                        last={index === items.length - 1}
+                        onPress={() => navigation.push('Discipline', {code, round})}
+                    />
+                ))}
+            </TopFirst>
         </Card>
     );
 };
