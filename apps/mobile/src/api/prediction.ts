@@ -12,7 +12,7 @@ import {
 import {api, BY_PAGE} from './base-api';
 
 const PREVIEW_ROWS = 5;
-const TIER_PAGE_ROWS = 50;
+const TIER_PAGE_ROWS = 25;
 
 export type ResultQuery = Pick<PredictRequest, 'batch' | 'strategy' | 'view' | 'filters'>;
 

@@ -5,6 +5,8 @@ import {Platform, ScrollView, type ScrollViewProps} from 'react-native';
 /** The phones' default. A browser's is twice that, which holds up the first rows. */
 const DRAW_DISTANCE = 250;
 const KEEP_OFFSET = {disabled: true};
+/** By default the first screenful is drawn and laid out two rows at a time. */
+const ALL_IN_VIEW = {initialDrawBatchSize: 20};
 
 /**
  * A browser renders a new row and lays it out on the thread that takes touches. In a transition
@@ -25,6 +27,7 @@ export const VirtualList = <Item,>(props: FlashListProps<Item>) => (
         drawDistance={DRAW_DISTANCE}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={KEEP_OFFSET}
+        overrideProps={ALL_IN_VIEW}
         renderScrollComponent={Platform.OS === 'web' ? YieldingScroller : undefined}
         {...props}
     />
