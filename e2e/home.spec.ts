@@ -12,6 +12,22 @@ for (const timezoneId of ['Pacific/Honolulu', 'America/New_York', 'Pacific/Kirit
     });
 }
 
+test('a launch asks only for what Home shows, and an app at rest for nothing', async ({
+    app,
+    page,
+}) => {
+    const asked = [];
+    page.on('request', request => {
+        if (['xhr', 'fetch'].includes(request.resourceType())) {
+            asked.push(request.url().split('?')[0].replace(app.serverUrl, ''));
+        }
+    });
+    await app.open();
+    await expect(app.text('收藏夹还是空的')).toBeVisible();
+    await page.clock.runFor('02:00');
+    expect(asked.toSorted()).toEqual(['/account', '/articles', '/favorites']);
+});
+
 test('a swipe turns the month', async ({app, page}) => {
     await app.open({screen: 'Calendar'});
     await expect(page.getByRole('heading', {name: '2027年1月'})).toBeVisible();

@@ -24,7 +24,7 @@ const useLaunchedStore = (serverUrl: string) => {
             .then(saved => {
                 const created = createStore(client, saved);
                 setStore(created);
-                return watchConnection(created, client, serverUrl);
+                return watchConnection(created, client);
             });
         return () => {
             void launch.then(stopWatching => stopWatching());

@@ -11,11 +11,7 @@ const PROBE_INTERVAL_MS = 3_000;
  * After a request fails to reach the server, asks `/health` until it answers; the queries on
  * screen then load again by themselves. Returns the function that stops watching.
  */
-export const watchConnection = (
-    {dispatch, getState}: AppStore,
-    client: Client,
-    serverUrl: string,
-) => {
+export const watchConnection = ({dispatch, getState}: AppStore, client: Client) => {
     const {onOnline, onOffline, onFocus} = api.internalActions;
     let timer: ReturnType<typeof setTimeout> | undefined;
     let stopped = false;
@@ -36,12 +32,8 @@ export const watchConnection = (
         }
     };
 
-    // Left alone, NetInfo would test the connection against a Google address.
-    NetInfo.configure({
-        reachabilityUrl: `${serverUrl}/health`,
-        reachabilityTest: async ({status}) => status === 200,
-        useNativeReachability: false,
-    });
+    // Left alone, NetInfo would test the connection every minute, against a Google address.
+    NetInfo.configure({reachabilityShouldRun: () => false});
     const stopNetInfo = NetInfo.addEventListener(({isConnected}) => isConnected && probe());
     const appState = AppState.addEventListener('change', state => {
         if (state === 'active') {
