@@ -26,13 +26,15 @@ export const otherName = (published: string | null | undefined, {row}: Catalogue
 const toEntries = (rows: DisciplineEvaluationTable[], {institutions}: Catalogue): GradeEntry[] => {
     const awards = groupBy(rows, row => `${row.round}|${row.disciplineCode}|${row.publishedName}`);
     return [...awards.values()].flatMap(campuses =>
-        campuses.flatMap(({institutionId, publishedName, importId, ...grade}) => {
-            const institution = institutions.get(institutionId);
+        campuses.flatMap(row => {
+            const {round, disciplineCode, discipline, grade, publishedName, importId} = row;
+            const institution = institutions.get(row.institutionId);
             if (!institution) {
                 return [];
             }
             const evaluatedAs = otherName(publishedName, institution);
-            const graded = {...grade, evaluatedAs, joint: campuses.length > 1};
+            const joint = campuses.length > 1;
+            const graded = {round, disciplineCode, discipline, grade, evaluatedAs, joint};
             return {institution, publishedName, builtIn: importId === STARTER_IMPORT_ID, graded};
         }),
     );
