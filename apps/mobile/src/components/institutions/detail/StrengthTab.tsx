@@ -9,6 +9,7 @@ import {FirstClassSection} from '../../shared/ratings/FirstClassSection';
 import {GradesSection} from '../../shared/ratings/GradesSection';
 import {RankingsSection} from '../../shared/ratings/RankingsSection';
 import {Text} from '../../shared/Text';
+import {TopFirst} from '../../shared/TopFirst';
 import {METRICS} from '../metrics';
 import {TabPage, type TabProps} from './TabPage';
 
@@ -63,11 +64,14 @@ const MetricsCard = ({institution: {metrics, metricsSource}}: TabProps) => {
 
 export const StrengthTab = ({institution}: TabProps) => (
     <TabPage>
-        <GradesSection ratings={institution} />
-        <FirstClassSection ratings={institution} />
-        <RankingsSection ratings={institution} />
-        <BadgesCard institution={institution} />
-        <MetricsCard institution={institution} />
+        {/* Grades and first-class disciplines, where there are any, fill the screen. */}
+        <TopFirst count={institution.firstClassDisciplines.length > 0 ? 2 : Infinity}>
+            <GradesSection ratings={institution} />
+            <FirstClassSection ratings={institution} />
+            <RankingsSection ratings={institution} />
+            <BadgesCard institution={institution} />
+            <MetricsCard institution={institution} />
+        </TopFirst>
     </TabPage>
 );
 
