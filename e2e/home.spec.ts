@@ -127,6 +127,31 @@ test('a long list keeps its place, and stays virtualised, under another screen',
     await expect(page.getByRole('button', {name: '清华大学'})).toHaveCount(0);
 });
 
+test('a scrolled list that is searched again fills the screen, with no gap or overlap', async ({
+    app,
+    page,
+}) => {
+    await app.open({screen: 'Institutions'});
+    const rows = page.getByTestId('institution-row');
+    for (const keyword of ['北京', '师范', '大学']) {
+        await rows.last().hover();
+        await page.mouse.wheel(0, 900);
+        const answered = page.waitForResponse(reply => decodeURI(reply.url()).includes(keyword));
+        await page.getByRole('searchbox', {name: '搜索校名、简称或原名'}).fill(keyword);
+        await answered;
+        await expect(async () => {
+            const boxes = await rows.evaluateAll(all =>
+                all.map(row => row.getBoundingClientRect().toJSON()).sort((a, b) => a.top - b.top),
+            );
+            expect(boxes[0].top).toBeGreaterThan(0);
+            expect(boxes.at(-1).bottom).toBeGreaterThan(page.viewportSize()!.height);
+            boxes
+                .slice(1)
+                .forEach(({top}, above) => expect(top).toBeCloseTo(boxes[above].bottom, 0));
+        }).toPass({timeout: 10_000});
+    }
+});
+
 test('a long list draws its rows while it is still being scrolled', async ({app, page}) => {
     await app.open({screen: 'Institutions'});
     const first = page.getByRole('button', {name: /大学.*本科/}).first();

@@ -1,5 +1,5 @@
-import {FlashList, type FlashListProps} from '@shopify/flash-list';
-import {startTransition} from 'react';
+import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
+import {startTransition, useDeferredValue, useLayoutEffect, useRef} from 'react';
 import {Platform, ScrollView, type ScrollViewProps} from 'react-native';
 
 /** The phones' default. A browser's is twice that, which holds up the first rows. */
@@ -22,13 +22,25 @@ const YieldingScroller = ({onScroll, ...props}: ScrollViewProps) => (
 );
 
 /** A list that draws only the rows in and near view. It stays where it is when its rows change. */
-export const VirtualList = <Item,>(props: FlashListProps<Item>) => (
-    <FlashList
-        drawDistance={DRAW_DISTANCE}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={KEEP_OFFSET}
-        overrideProps={ALL_IN_VIEW}
-        renderScrollComponent={Platform.OS === 'web' ? YieldingScroller : undefined}
-        {...props}
-    />
-);
+export const VirtualList = <Item,>(props: FlashListProps<Item>) => {
+    const list = useRef<FlashListRef<Item>>(null);
+    const empty = !props.data?.length;
+    // After a change of filter, the rows in view come first, counted without the old rows' heights.
+    const refilling = useDeferredValue(empty);
+    useLayoutEffect(() => {
+        if (empty) {
+            list.current?.clearLayoutCacheOnUpdate();
+        }
+    }, [empty]);
+    return (
+        <FlashList
+            ref={list}
+            drawDistance={refilling ? 0 : DRAW_DISTANCE}
+            keyboardShouldPersistTaps="handled"
+            maintainVisibleContentPosition={KEEP_OFFSET}
+            overrideProps={ALL_IN_VIEW}
+            renderScrollComponent={Platform.OS === 'web' ? YieldingScroller : undefined}
+            {...props}
+        />
+    );
+};
