@@ -18,6 +18,22 @@ const addSlots = async (page: Page, names: string[], program?: string) => {
     }
 };
 
+const swipeLeft = async (page: Page, testId: string) => {
+    const {x, y} = (await page.getByTestId(testId).first().boundingBox())!;
+    const touch = await page.context().newCDPSession(page);
+    for (const [step, offset] of [220, 200, 160, 120, 80].entries()) {
+        const type = step === 0 ? 'touchStart' : 'touchMove';
+        await touch.send('Input.dispatchTouchEvent', {
+            type,
+            touchPoints: [{x: x + offset, y: y + 20}],
+        });
+    }
+    await touch.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+};
+
+/** A row of the history takes its gestures a moment after it is drawn. */
+const historyReady = (page: Page) => expect(button(page, /^删除「/).first()).toBeAttached();
+
 test('acceptance 6: four slots at 0.5 each give an overall 94%', async ({app, page}) => {
     await app.server.run('lists', 'writeListFigures');
     await app.open(EDITOR);
@@ -51,6 +67,7 @@ test('acceptance 11: evaluating offline needs a connection, and saved reports st
     await expect(app.text('需要联网', {exact: true})).toBeVisible();
 
     await button(page, '评估记录').click();
+    await historyReady(page);
     await app.text('本科批 · 半1大学').click();
     await expect(page.getByRole('img', {name: '整体概率 50%'})).toBeVisible();
 });
@@ -82,18 +99,30 @@ test('Shandong has no 调剂 switch, and a swipe reveals delete', async ({app, p
     await addSlots(page, ['半1大学'], '法学');
     await expect(app.text('调剂')).toHaveCount(0);
 
-    const {x, y} = (await page.getByTestId('draft-slot-1').boundingBox())!;
-    const touch = await page.context().newCDPSession(page);
-    for (const [step, offset] of [220, 200, 160, 120, 80].entries()) {
-        const type = step === 0 ? 'touchStart' : 'touchMove';
-        await touch.send('Input.dispatchTouchEvent', {
-            type,
-            touchPoints: [{x: x + offset, y: y + 20}],
-        });
-    }
-    await touch.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+    await swipeLeft(page, 'draft-slot-1');
     await button(page, '删除第 1 志愿').click();
     await expect(page.getByTestId('draft-slot-1')).toContainText('法学');
+});
+
+test('a swipe deletes a saved report, and another opens with every slot', async ({app, page}) => {
+    await app.server.run('lists', 'writeListFigures');
+    await app.open(EDITOR);
+    await addSlots(page, ['半1大学', '半2大学', '半3大学', '半4大学']);
+    await button(page, '开始评估').click();
+    await button(page, /^加入保底/).click();
+    await expect(app.text('和上次相比')).toBeVisible();
+
+    await app.navigate('EvaluationHistory');
+    const rows = page.getByTestId('saved-evaluation');
+    await historyReady(page);
+    await swipeLeft(page, 'saved-evaluation');
+    await button(page, /^删除「/)
+        .first()
+        .click();
+    await button(page, '确认删除').click();
+    await expect(rows).toHaveCount(1);
+    await rows.click();
+    await expect(page.getByTestId('slot-result-4')).toContainText('半4大学');
 });
 
 test('a prediction row goes onto the list with one tap, and only once', async ({app, page}) => {
