@@ -18,7 +18,11 @@ const addSlots = async (page: Page, names: string[], program?: string) => {
     }
 };
 
+/** A row takes its gestures a moment after it is drawn. */
+const swipesReady = (page: Page) => expect(button(page, /^删除[「第]/).first()).toBeAttached();
+
 const swipeLeft = async (page: Page, testId: string) => {
+    await swipesReady(page);
     const {x, y} = (await page.getByTestId(testId).first().boundingBox())!;
     const touch = await page.context().newCDPSession(page);
     for (const [step, offset] of [220, 200, 160, 120, 80].entries()) {
@@ -30,9 +34,6 @@ const swipeLeft = async (page: Page, testId: string) => {
     }
     await touch.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
 };
-
-/** A row of the history takes its gestures a moment after it is drawn. */
-const historyReady = (page: Page) => expect(button(page, /^删除「/).first()).toBeAttached();
 
 test('acceptance 6: four slots at 0.5 each give an overall 94%', async ({app, page}) => {
     await app.server.run('lists', 'writeListFigures');
@@ -67,7 +68,7 @@ test('acceptance 11: evaluating offline needs a connection, and saved reports st
     await expect(app.text('需要联网', {exact: true})).toBeVisible();
 
     await button(page, '评估记录').click();
-    await historyReady(page);
+    await swipesReady(page);
     await app.text('本科批 · 半1大学').click();
     await expect(page.getByRole('img', {name: '整体概率 50%'})).toBeVisible();
 });
@@ -114,7 +115,6 @@ test('a swipe deletes a saved report, and another opens with every slot', async 
 
     await app.navigate('EvaluationHistory');
     const rows = page.getByTestId('saved-evaluation');
-    await historyReady(page);
     await swipeLeft(page, 'saved-evaluation');
     await button(page, /^删除「/)
         .first()

@@ -24,22 +24,20 @@ const REAL_TIMERS = [
     'clearTimeout',
 ];
 
-const findControl = name =>
-    waitFor(() => {
-        const found = [...screen.queryAllByLabelText(name), ...screen.queryAllByText(name)];
-        // A sheet or dialog covers the rest of the screen.
-        const inOverlay = element =>
-            element && (element.type === 'Modal' || inOverlay(element.parent));
-        const control =
-            found.find(inOverlay) ?? found.find(element => element.props.role !== 'heading');
-        expect(control ?? screen.getByText(name)).toBeEnabled();
-        return control;
-    });
+const getControl = name => {
+    const found = [...screen.queryAllByLabelText(name), ...screen.queryAllByText(name)];
+    // A sheet or dialog covers the rest of the screen.
+    const inOverlay = element => element && (element.type === 'Modal' || inOverlay(element.parent));
+    const control =
+        found.find(inOverlay) ?? found.find(element => element.props.role !== 'heading');
+    expect(control ?? screen.getByText(name)).toBeEnabled();
+    return control;
+};
 
 /** Presses the first control with this label or text, once it is there and enabled. */
 export const press = async name => {
-    const control = await findControl(name);
-    await act(async () => fireEvent.press(control));
+    await waitFor(() => getControl(name));
+    await act(async () => fireEvent.press(getControl(name)));
 };
 
 export const typeInto = async (label, text) => {

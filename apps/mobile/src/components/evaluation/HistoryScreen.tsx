@@ -1,5 +1,5 @@
 import type {EvaluationDigest} from '@college-advisor/contract/evaluation-report';
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {useEvaluationHistoryInfiniteQuery} from '../../api/evaluations';
 import type {ScreenProps} from '../../config/routes/root';
 import {formatDateTime} from '../../utils/format';
@@ -14,25 +14,10 @@ import {describeStanding, overallText, VERDICT_TONES} from './wording';
 
 export const HistoryScreen = ({navigation}: ScreenProps<'EvaluationHistory'>) => {
     const query = useEvaluationHistoryInfiniteQuery();
-    // Setting up a row's gestures takes longer than drawing it, so the first rows show before that.
-    const swipeable = useDeferredValue(query.currentData !== undefined, false);
     const [renaming, setRenaming] = useState<EvaluationDigest | null>(null);
     const [deleting, setDeleting] = useState<EvaluationDigest | null>(null);
 
     const renderRow = (report: EvaluationDigest) => (
-        <ListRow
-            testID="saved-evaluation"
-            title={report.title}
-            detail={`${formatDateTime(report.createdAt)}\n${describeStanding(report.student)}`}
-            figure={{value: overallText(report.backtestedOverall), caption: '校正后概率'}}
-            onPress={() => navigation.navigate('EvaluationReport', {id: report.id})}>
-            <TagRow>
-                <Tag label={report.headline} tone={VERDICT_TONES[report.verdict]} />
-                {report.sample && <Tag label="示例数据" tone="amber" />}
-            </TagRow>
-        </ListRow>
-    );
-    const renderSwipeRow = (report: EvaluationDigest) => (
         <SwipeRow
             key={report.id}
             subject={`「${report.title}」`}
@@ -40,7 +25,17 @@ export const HistoryScreen = ({navigation}: ScreenProps<'EvaluationHistory'>) =>
                 {label: '重命名', icon: 'edit', tone: 'blue', onPress: () => setRenaming(report)},
                 {label: '删除', icon: 'trash', tone: 'danger', onPress: () => setDeleting(report)},
             ]}>
-            {renderRow(report)}
+            <ListRow
+                testID="saved-evaluation"
+                title={report.title}
+                detail={`${formatDateTime(report.createdAt)}\n${describeStanding(report.student)}`}
+                figure={{value: overallText(report.backtestedOverall), caption: '校正后概率'}}
+                onPress={() => navigation.navigate('EvaluationReport', {id: report.id})}>
+                <TagRow>
+                    <Tag label={report.headline} tone={VERDICT_TONES[report.verdict]} />
+                    {report.sample && <Tag label="示例数据" tone="amber" />}
+                </TagRow>
+            </ListRow>
         </SwipeRow>
     );
     const start = {
@@ -53,7 +48,7 @@ export const HistoryScreen = ({navigation}: ScreenProps<'EvaluationHistory'>) =>
             <PagedList
                 query={query}
                 keyOf={({id}) => id}
-                renderItem={swipeable ? renderSwipeRow : renderRow}
+                renderItem={renderRow}
                 empty={
                     <EmptyState
                         icon="checklist"

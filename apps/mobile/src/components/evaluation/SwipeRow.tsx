@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import {useDeferredValue, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Swipeable, {type SwipeableMethods} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type {IconName} from '../../assets/icons';
@@ -35,14 +35,20 @@ const revealed = ({subject, actions}: Props, row: SwipeableMethods) => (
     </View>
 );
 
-/** Swiping left is a shortcut: each action can also be reached by opening the row. */
-export const SwipeRow = ({children, ...props}: PropsWithChildren<Props>) => (
-    <Swipeable
-        overshootRight={false}
-        renderRightActions={(_progress, _offset, row) => revealed(props, row)}>
-        {children}
-    </Swipeable>
-);
+/**
+ * Swiping left is a shortcut: each action can also be reached by opening the row. Setting up the
+ * gestures takes longer than drawing the row, so it shows first without them.
+ */
+export const SwipeRow = ({children, ...props}: PropsWithChildren<Props>) =>
+    useDeferredValue(true, false) ? (
+        <Swipeable
+            overshootRight={false}
+            renderRightActions={(_progress, _offset, row) => revealed(props, row)}>
+            {children}
+        </Swipeable>
+    ) : (
+        children
+    );
 
 const styles = StyleSheet.create({
     // In a browser, the library's wrapper would go on ignoring presses after the row has opened.

@@ -172,7 +172,6 @@ test('history renames and deletes, and asks before a report replaces the draft',
     const slots = [{institutionId: ids.半1大学}];
     await user.post('/evaluations', {batch: 'bachelor', slots, title: '初稿'});
     await press('评估记录');
-    await screen.findByLabelText('删除「初稿」');
     await press('初稿');
     await press('重命名');
     await typeInto('报告名称', '定稿');
@@ -183,7 +182,6 @@ test('history renames and deletes, and asks before a report replaces the draft',
     expect((await slotAt(1)).getByText('半1大学')).toBeOnTheScreen();
 
     await press('评估记录');
-    await screen.findByLabelText('删除「定稿」');
     await press('定稿');
     await press('删除这份评估');
     await press('确认删除');
