@@ -1,3 +1,4 @@
+import type {NamedSlot} from '@college-advisor/contract/evaluation-report';
 import {useState} from 'react';
 import {colors} from '../../config/theme';
 import {Button} from '../shared/Button';
@@ -9,19 +10,25 @@ import {DraftSlotRow} from './DraftSlotRow';
 import {SlotSheet} from './SlotSheet';
 import type {ListEditor} from './use-list-editor';
 
-export const DraftList = ({editor: {draft, save, problemAt}}: {editor: ListEditor}) => {
+/** Replaces `length` slots from `index` on. */
+const spliced = (slots: NamedSlot[], index: number, length: number, added: NamedSlot[]) => [
+    ...slots.slice(0, index),
+    ...added,
+    ...slots.slice(index + length),
+];
+
+export const DraftList = ({editor: {draft, editSlots, problemAt}}: {editor: ListEditor}) => {
     const {slots, count} = draft;
     const [editing, setEditing] = useState<number | null>(null);
     const [clearing, setClearing] = useState(false);
 
-    /** Replaces `length` slots from `index` on. */
-    const splice = (index: number, length: number, ...added: typeof slots) =>
-        save({slots: [...slots.slice(0, index), ...added, ...slots.slice(index + length)]});
+    const replace = (index: number, slot: NamedSlot | null = null) =>
+        editSlots(all => spliced(all, index, 1, slot ? [slot] : []));
     const swapDown = (index: number) =>
-        splice(index, 2, ...slots.slice(index, index + 2).reverse());
+        editSlots(all => spliced(all, index, 2, all.slice(index, index + 2).reverse()));
     const clear = () => {
         setClearing(false);
-        save({slots: []});
+        editSlots(() => []);
     };
 
     return (
@@ -40,9 +47,9 @@ export const DraftList = ({editor: {draft, save, problemAt}}: {editor: ListEdito
                     index={index}
                     lowest={index === slots.length - 1}
                     problem={problemAt(index)}
-                    onEdit={() => setEditing(index)}
-                    onMove={step => swapDown(Math.min(index, index + step))}
-                    onRemove={() => splice(index, 1)}
+                    onEdit={setEditing}
+                    onSwapDown={swapDown}
+                    onRemove={replace}
                 />
             ))}
             {slots.length < count && (
@@ -59,7 +66,7 @@ export const DraftList = ({editor: {draft, save, problemAt}}: {editor: ListEdito
                     draft={draft}
                     index={editing}
                     onClose={() => setEditing(null)}
-                    onChange={slot => splice(editing, 1, ...(slot ? [slot] : []))}
+                    onChange={slot => replace(editing, slot)}
                 />
             )}
             <Dialog

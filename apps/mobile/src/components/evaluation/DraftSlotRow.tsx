@@ -1,4 +1,5 @@
 import type {NamedSlot} from '@college-advisor/contract/evaluation-report';
+import {memo} from 'react';
 import {IconButton} from '../shared/IconButton';
 import {ListRow} from '../shared/ListRow';
 import {Text} from '../shared/Text';
@@ -11,37 +12,40 @@ interface Props {
     index: number;
     lowest: boolean;
     problem: string | undefined;
-    onEdit: () => void;
-    onMove: (step: -1 | 1) => void;
-    onRemove: () => void;
+    onEdit: (index: number) => void;
+    onSwapDown: (index: number) => void;
+    onRemove: (index: number) => void;
 }
 
-export const DraftSlotRow = ({slot, index, lowest, problem, onEdit, onMove, onRemove}: Props) => {
+export const DraftSlotRow = memo((props: Props) => {
+    const {slot, index, lowest, problem, onEdit, onSwapDown, onRemove} = props;
     const place = `第 ${index + 1} 志愿`;
     const filing = describeFiling(slot);
     return (
         <SwipeRow
             subject={place}
-            actions={[{label: '删除', icon: 'trash', tone: 'danger', onPress: onRemove}]}>
+            actions={[
+                {label: '删除', icon: 'trash', tone: 'danger', onPress: () => onRemove(index)},
+            ]}>
             <ListRow
                 testID={`draft-slot-${index + 1}`}
                 title={slot.institutionName}
                 detail={programNames(slot) || '还没选专业，点此选择'}
                 left={<SlotNumber index={index} />}
-                onPress={onEdit}
+                onPress={() => onEdit(index)}
                 accessory={
                     <>
                         <IconButton
                             icon="arrowUp"
                             label={`上移${place}`}
                             disabled={index === 0}
-                            onPress={() => onMove(-1)}
+                            onPress={() => onSwapDown(index - 1)}
                         />
                         <IconButton
                             icon="arrowDown"
                             label={`下移${place}`}
                             disabled={lowest}
-                            onPress={() => onMove(1)}
+                            onPress={() => onSwapDown(index)}
                         />
                     </>
                 }>
@@ -60,4 +64,4 @@ export const DraftSlotRow = ({slot, index, lowest, problem, onEdit, onMove, onRe
             </ListRow>
         </SwipeRow>
     );
-};
+});

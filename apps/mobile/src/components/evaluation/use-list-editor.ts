@@ -43,6 +43,13 @@ export const useListEditor = (batch: Batch) => {
     const problems = Object.entries({...error?.fields, ...listProblems(slots, ruleOf(draft))});
     const save = (changes: Partial<Draft>) => dispatch(draftSaved({...draft, ...changes}));
 
+    /** Reads the slots when called, so that rows need not be drawn again when another changes. */
+    const editSlots = (edit: (slots: Draft['slots']) => Draft['slots']) =>
+        dispatch((_dispatch, getState) => {
+            const current = selectDraft(getState(), province, batch);
+            dispatch(draftSaved({...current, slots: edit(current.slots)}));
+        });
+
     const evaluate = async () => {
         setRefusal(undefined);
         const result = await sendList({batch, province, slots});
@@ -70,6 +77,7 @@ export const useListEditor = (batch: Batch) => {
     return {
         draft,
         save,
+        editSlots,
         error,
         problemAt: (index: number) =>
             problems.find(([path]) => path.startsWith(`slots.${index}.`))?.[1],
