@@ -11,13 +11,14 @@ import {Notice, OfflineCopyNotice} from '../shared/Notice';
 import {Screen} from '../shared/Screen';
 import {shareMessage} from '../shared/share-message';
 import {showToast} from '../shared/toast';
+import {TopFirst} from '../shared/TopFirst';
 import {AdviceCard} from './AdviceCard';
 import {BasisCard} from './BasisCard';
 import {ChangesCard} from './ChangesCard';
 import {ListFailure} from './ListFailure';
 import {reportAsText} from './report-text';
 import {DeleteDialog, RenameDialog} from './ReportDialogs';
-import {SlotResults} from './SlotResults';
+import {SlotResults, SLOTS_IN_VIEW} from './SlotResults';
 import {studentChanged} from './student-changed';
 import {useReportActions} from './use-report-actions';
 import {VerdictCard} from './VerdictCard';
@@ -93,26 +94,29 @@ export const Report = ({report}: {report: Evaluation}) => {
             <ChangesCard report={report} />
             <AdviceCard title="还要注意" advice={pressing} renderFix={renderFix} />
             <SlotResults report={report} />
-            <AdviceCard
-                title="其他提示"
-                advice={report.advice.filter(({severity}) => severity === 'info')}
-                renderFix={renderFix}
-            />
-            <BasisCard report={report} />
-            <Card flush>
-                <MenuRow
-                    icon="edit"
-                    label="重命名"
-                    detail={report.title}
-                    onPress={() => setDialog('rename')}
+            <TopFirst count={report.slots.length < SLOTS_IN_VIEW ? Infinity : 0}>
+                {' '}
+                <AdviceCard
+                    title="其他提示"
+                    advice={report.advice.filter(({severity}) => severity === 'info')}
+                    renderFix={renderFix}
                 />
-                <MenuRow
-                    last
-                    icon="trash"
-                    label="删除这份评估"
-                    onPress={() => setDialog('delete')}
-                />
-            </Card>
+                <BasisCard report={report} />
+                <Card flush>
+                    <MenuRow
+                        icon="edit"
+                        label="重命名"
+                        detail={report.title}
+                        onPress={() => setDialog('rename')}
+                    />
+                    <MenuRow
+                        last
+                        icon="trash"
+                        label="删除这份评估"
+                        onPress={() => setDialog('delete')}
+                    />
+                </Card>
+            </TopFirst>
             {dialog === 'rename' && <RenameDialog report={report} onClose={close} />}
             {dialog === 'delete' && (
                 <DeleteDialog report={report} onClose={close} onDeleted={navigation.goBack} />

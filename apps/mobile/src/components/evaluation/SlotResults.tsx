@@ -7,6 +7,9 @@ import {landingPercents} from './landing-percents';
 import {SlotResult} from './SlotResult';
 import {overallText} from './wording';
 
+/** With the verdict above them, this many fill a screen. */
+export const SLOTS_IN_VIEW = 3;
+
 /** A smaller gap between a program's chance and its slot's raises no question. */
 const PUZZLING_GAP = 0.15;
 
@@ -28,7 +31,7 @@ export const SlotResults = ({report}: {report: Evaluation}) => {
                     '专业比志愿本身的概率高时，它可能在别的专业组或校区，请按低的打算。'}
                 {rejected.length > 0 && '这些机会都没有扣除退档的风险。'}
             </Footnote>
-            <TopFirst count={2}>
+            <TopFirst count={SLOTS_IN_VIEW}>
                 {slots.map((slot, index) => (
                     <SlotResult
                         key={index}
