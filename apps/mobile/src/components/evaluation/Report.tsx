@@ -95,7 +95,6 @@ export const Report = ({report}: {report: Evaluation}) => {
             <AdviceCard title="还要注意" advice={pressing} renderFix={renderFix} />
             <SlotResults report={report} />
             <TopFirst count={report.slots.length < SLOTS_IN_VIEW ? Infinity : 0}>
-                {' '}
                 <AdviceCard
                     title="其他提示"
                     advice={report.advice.filter(({severity}) => severity === 'info')}
