@@ -17,18 +17,20 @@ const spliced = (slots: NamedSlot[], index: number, length: number, added: Named
     ...slots.slice(index + length),
 ];
 
-export const DraftList = ({editor: {draft, editSlots, problemAt}}: {editor: ListEditor}) => {
+export const DraftList = ({editor: {draft, save, problemAt}}: {editor: ListEditor}) => {
     const {slots, count} = draft;
     const [editing, setEditing] = useState<number | null>(null);
     const [clearing, setClearing] = useState(false);
 
     const replace = (index: number, slot: NamedSlot | null = null) =>
-        editSlots(all => spliced(all, index, 1, slot ? [slot] : []));
+        save(({slots: all}) => ({slots: spliced(all, index, 1, slot ? [slot] : [])}));
     const swapDown = (index: number) =>
-        editSlots(all => spliced(all, index, 2, all.slice(index, index + 2).reverse()));
+        save(({slots: all}) => ({
+            slots: spliced(all, index, 2, all.slice(index, index + 2).reverse()),
+        }));
     const clear = () => {
         setClearing(false);
-        editSlots(() => []);
+        save(() => ({slots: []}));
     };
 
     return (

@@ -62,7 +62,7 @@ export const EditorScreen = ({route, navigation}: ScreenProps<'EvaluationEditor'
                 <DraftSettings
                     draft={draft}
                     onBatch={batch => navigation.setParams({batch})}
-                    onCount={count => editor.save({count})}
+                    onCount={count => editor.save(() => ({count}))}
                 />
             }
             footer={footer}>

@@ -41,13 +41,12 @@ export const useListEditor = (batch: Batch) => {
 
     const slots = draft.slots.map(toSlotInput);
     const problems = Object.entries({...error?.fields, ...listProblems(slots, ruleOf(draft))});
-    const save = (changes: Partial<Draft>) => dispatch(draftSaved({...draft, ...changes}));
 
-    /** Reads the slots when called, so that rows need not be drawn again when another changes. */
-    const editSlots = (edit: (slots: Draft['slots']) => Draft['slots']) =>
+    /** Reads the draft when called, so that rows need not be drawn again when another changes. */
+    const save = (changesTo: (current: Draft) => Partial<Draft>) =>
         dispatch((_dispatch, getState) => {
             const current = selectDraft(getState(), province, batch);
-            dispatch(draftSaved({...current, slots: edit(current.slots)}));
+            dispatch(draftSaved({...current, ...changesTo(current)}));
         });
 
     const evaluate = async () => {
@@ -64,11 +63,12 @@ export const useListEditor = (batch: Batch) => {
         if (!result.data) {
             return refuse(result.error);
         }
+        const proposed = result.data.slots;
         dispatch((_dispatch, getState) => {
             // An edit made while waiting wins over the proposal.
-            if (result.data && selectDraft(getState(), province, batch) === draft) {
-                save({slots: result.data.slots});
-                const added = result.data.slots.length - slots.length;
+            if (selectDraft(getState(), province, batch) === draft) {
+                save(() => ({slots: proposed}));
+                const added = proposed.length - slots.length;
                 showToast(proposalText(added, draft.count - slots.length));
             }
         });
@@ -77,7 +77,6 @@ export const useListEditor = (batch: Batch) => {
     return {
         draft,
         save,
-        editSlots,
         error,
         problemAt: (index: number) =>
             problems.find(([path]) => path.startsWith(`slots.${index}.`))?.[1],
