@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {expect, test} from './fixtures';
+import {swipe} from './swipe';
 
 const STUDENT = {scoreMode: 'real', rank: 12000} as const;
 const EDITOR = {vip: true, profile: STUDENT, screen: 'EvaluationEditor'};
@@ -24,15 +25,11 @@ const swipesReady = (page: Page) => expect(button(page, /^删除[「第]/).first
 const swipeLeft = async (page: Page, testId: string) => {
     await swipesReady(page);
     const {x, y} = (await page.getByTestId(testId).first().boundingBox())!;
-    const touch = await page.context().newCDPSession(page);
-    for (const [step, offset] of [220, 200, 160, 120, 80].entries()) {
-        const type = step === 0 ? 'touchStart' : 'touchMove';
-        await touch.send('Input.dispatchTouchEvent', {
-            type,
-            touchPoints: [{x: x + offset, y: y + 20}],
-        });
-    }
-    await touch.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+    await swipe(
+        page,
+        [220, 200, 160, 120, 80].map(offset => x + offset),
+        y + 20,
+    );
 };
 
 test('acceptance 6: four slots at 0.5 each give an overall 94%', async ({app, page}) => {

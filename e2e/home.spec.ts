@@ -1,4 +1,5 @@
 import {expect, test} from './fixtures';
+import {swipe} from './swipe';
 
 for (const timezoneId of ['Pacific/Honolulu', 'America/New_York', 'Pacific/Kiritimati']) {
     test.describe(`on a phone in ${timezoneId}`, () => {
@@ -33,15 +34,7 @@ test('a swipe turns the month', async ({app, page}) => {
     await expect(page.getByRole('heading', {name: '2027年1月'})).toBeVisible();
     await app.expectAccessible();
 
-    const input = await page.context().newCDPSession(page);
-    for (const [type, x] of [
-        ['touchStart', 320],
-        ['touchMove', 220],
-        ['touchMove', 100],
-    ] as const) {
-        await input.send('Input.dispatchTouchEvent', {type, touchPoints: [{x, y: 260}]});
-    }
-    await input.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+    await swipe(page, [320, 220, 100], 260);
     await expect(page.getByRole('radio', {name: '2月6日 星期六 春节'})).toBeChecked();
 });
 
